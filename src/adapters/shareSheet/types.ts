@@ -1,0 +1,4 @@
+export interface ShareSheet {
+  /** Resolves when the sheet closes, whether or not the user shared. */
+  shareText: (content: {title: string; message: string}) => Promise<void>;
+}
