@@ -1,0 +1,5 @@
+module.exports = {
+  // nativewind/babel also applies react-native-worklets/plugin.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [['module-resolver', {cwd: __dirname, alias: {'@': './src'}}]],
+};
