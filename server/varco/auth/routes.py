@@ -1,0 +1,3 @@
+from varco.openapi import Blueprint
+
+blueprint = Blueprint("auth", __name__)

@@ -1,0 +1,3 @@
+from varco.openapi import Blueprint
+
+blueprint = Blueprint("reviews", __name__)

@@ -1,0 +1,101 @@
+"""Flask configuration: fixed defaults, and the values that come from the environment."""
+
+import os
+from collections.abc import Mapping
+from typing import Any
+
+from dotenv import load_dotenv
+from sqlalchemy import URL, make_url
+
+Settings = Mapping[str, Any]
+
+MIN_SECRET_KEY_BYTES = 32
+REDIS_TIMEOUT_SECONDS = 1
+
+REQUIRED_VARIABLES = (
+    "DATABASE_URL",
+    "REDIS_URL",
+    "SECRET_KEY",
+    "MAIL_SERVER",
+    "MAIL_PORT",
+    "MAIL_USE_TLS",
+    "MAIL_DEFAULT_SENDER",
+    "S3_BUCKET",
+)
+OPTIONAL_VARIABLES = ("MAIL_USERNAME", "MAIL_PASSWORD", "S3_ENDPOINT_URL")
+
+BOOLEAN_VALUES = {"true": True, "1": True, "yes": True, "false": False, "0": False, "no": False}
+
+DEFAULT_SETTINGS: Settings = {
+    "CORS_ORIGINS": [],
+    "CORS_EXPOSE_HEADERS": ["Retry-After"],
+    "TRUSTED_PROXY_COUNT": 0,
+    # The photo route raises this limit for its own requests.
+    "MAX_CONTENT_LENGTH": 64 * 1024,
+    "MAIL_TIMEOUT_SECONDS": 5,
+    "SIGN_IN_LIMIT_PER_ADDRESS": "5 per 15 minutes; 20 per day",
+    "SIGN_IN_LIMIT_PER_CLIENT": "60 per hour",
+    "RATELIMIT_STRATEGY": "moving-window",
+    "SQLALCHEMY_ENGINE_OPTIONS": {
+        "pool_pre_ping": True,
+        "pool_timeout": 8,
+        "connect_args": {"connect_timeout": 3},
+        # Keeps e-mail addresses, coordinates and search text out of logged exceptions.
+        "hide_parameters": True,
+    },
+}
+
+
+class SettingsError(SystemExit):
+    """Ends start-up with one line, without a traceback."""
+
+
+def load_settings() -> Settings:
+    """Read the production settings from the environment and from `server/.env`."""
+    load_dotenv()
+    return parse_environment(os.environ)
+
+
+def parse_environment(environment: Mapping[str, str]) -> Settings:
+    missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_names:
+        raise SettingsError(f"Missing required settings: {', '.join(missing_names)}")
+    if len(environment["SECRET_KEY"].encode()) < MIN_SECRET_KEY_BYTES:
+        raise SettingsError(f"SECRET_KEY must be at least {MIN_SECRET_KEY_BYTES} bytes long")
+
+    origins = environment.get("CORS_ORIGINS", "").split(",")
+    return {
+        **{name: environment.get(name) or None for name in REQUIRED_VARIABLES + OPTIONAL_VARIABLES},
+        "MAIL_PORT": _parse_integer("MAIL_PORT", environment["MAIL_PORT"]),
+        "MAIL_USE_TLS": _parse_boolean("MAIL_USE_TLS", environment["MAIL_USE_TLS"]),
+        "CORS_ORIGINS": [origin.strip() for origin in origins if origin.strip()],
+        "TRUSTED_PROXY_COUNT": _parse_integer(
+            "TRUSTED_PROXY_COUNT", environment.get("TRUSTED_PROXY_COUNT") or "0"
+        ),
+        "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    }
+
+
+def parse_database_url(database_url: str | URL) -> URL:
+    """Select psycopg2, since SQLAlchemy maps a plain `postgresql://` URL to psycopg 3."""
+    if isinstance(database_url, str) and not database_url.startswith("postgres"):
+        raise SettingsError("DATABASE_URL must start with postgresql://")
+    return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def _parse_integer(name: str, value: str) -> int:
+    if not value.strip().isdecimal():
+        raise SettingsError(f"{name} ({value!r}) must be a non-negative integer")
+    return int(value)
+
+
+def _parse_boolean(name: str, value: str) -> bool:
+    parsed_value = BOOLEAN_VALUES.get(value.strip().lower())
+    if parsed_value is None:
+        raise SettingsError(f"{name} ({value!r}) must be true or false")
+    return parsed_value
