@@ -1,0 +1,1 @@
+"""Valserena, the fictional town that development and the end-to-end tests import."""

@@ -1,0 +1,12 @@
+"""The invented names and review texts of the sample town."""
+
+import tomllib
+from pathlib import Path
+from typing import Any
+
+
+def load_toml(file_name: str) -> dict[str, Any]:
+    return tomllib.loads(Path(__file__).with_name(file_name).read_text(encoding="utf-8"))
+
+
+VOCABULARY = load_toml("vocabulary.toml")
