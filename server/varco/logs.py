@@ -1,0 +1,74 @@
+"""Production logging that omits personal data.
+
+An exception's message can quote SQL parameters, a row or a recipient, so a traceback keeps only
+its frames and types. Query strings and e-mail addresses are removed from every message.
+"""
+
+import logging
+import logging.config
+import re
+import traceback
+
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
+
+# Removes the rest of the line, since a malformed request can have spaces in its query string.
+_QUERY_STRING_PATTERN = re.compile(r"\?[^\s?]*=.*")
+_EMAIL_ADDRESS_PATTERN = re.compile(r"(?<![^\s/])[^\s/@]+@[^\s@]+\.[^\s@]+")
+
+
+class RedactingFormatter(logging.Formatter):
+    def format(self, record: logging.LogRecord) -> str:
+        error = record.exc_info[1] if record.exc_info else None
+        message = record.getMessage()
+        if error is not None:
+            # Celery also quotes the exception in its own message.
+            message = message.replace(repr(error), type(error).__name__)
+        message = _QUERY_STRING_PATTERN.sub("?[query]", message)
+        record.message = _EMAIL_ADDRESS_PATTERN.sub("[email]", message)
+        record.asctime = self.formatTime(record)
+        line = self.formatMessage(record)
+        return line if error is None else f"{line}\n{_format_exception_chain(error)}"
+
+
+def configure_logging() -> None:
+    """Send every logger of this process, gunicorn's included, through RedactingFormatter."""
+    logging.config.dictConfig(
+        {
+            "version": 1,
+            "disable_existing_loggers": False,
+            "formatters": {"redacting": {"()": RedactingFormatter, "fmt": LOG_FORMAT}},
+            "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+            "root": {"level": "INFO", "handlers": ["stderr"]},
+            "loggers": {
+                "gunicorn.access": {"handlers": [], "propagate": True},
+                "gunicorn.error": {"handlers": [], "propagate": True},
+                # At INFO, Celery logs two lines for every task.
+                "celery.app.trace": {"level": "WARNING"},
+                "celery.worker.strategy": {"level": "WARNING"},
+                "celery.beat": {"level": "WARNING"},
+            },
+        }
+    )
+    logging.captureWarnings(True)
+
+
+def _format_exception_chain(error: BaseException) -> str:
+    sections: list[str] = []
+    chain: list[BaseException] = []
+    link: BaseException | None = error
+    while link is not None and link not in chain:
+        chain.append(link)
+        frames = "".join(traceback.format_tb(link.__traceback__))
+        sections.append(f"{frames}{_describe_exception(link)}")
+        link = link.__cause__ or link.__context__
+    return "\nCaused by:\n".join(sections)
+
+
+def _describe_exception(error: BaseException) -> str:
+    """Return the qualified type of `error`, and its SQLSTATE, SMTP code or errno."""
+    codes = [
+        f"{name}={value}"
+        for name in ("pgcode", "smtp_code", "errno")
+        if (value := getattr(error, name, None)) is not None
+    ]
+    return " ".join([f"{type(error).__module__}.{type(error).__qualname__}", *codes])

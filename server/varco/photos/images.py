@@ -1,0 +1,77 @@
+"""Turns an uploaded image into upright JPEG variants without metadata."""
+
+import enum
+import io
+import threading
+from typing import IO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+MAX_FILE_BYTES = 15 * 1024 * 1024
+MAX_PIXEL_COUNT = 50_000_000
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+JPEG_QUALITY = 82
+
+register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
+# MAX_PIXEL_COUNT is stricter than Pillow's limit and is checked before decoding.
+Image.MAX_IMAGE_PIXELS = None
+
+# A decoded image of MAX_PIXEL_COUNT takes 200 MB, so bound the decodes per process.
+_decode_semaphore = threading.BoundedSemaphore(2)
+
+
+class PhotoVariant(enum.StrEnum):
+    THUMBNAIL = "thumbnail"
+    DISPLAY = "display"
+
+
+MAX_EDGE_PIXELS = {PhotoVariant.THUMBNAIL: 400, PhotoVariant.DISPLAY: 1600}
+
+
+class UnsupportedImageError(Exception):
+    """The file is not a complete image in one of ACCEPTED_FORMATS."""
+
+
+class TooManyPixelsError(Exception):
+    """The image header declares more than MAX_PIXEL_COUNT pixels."""
+
+
+def render_variants(file: IO[bytes]) -> dict[PhotoVariant, bytes]:
+    """Return the JPEG bytes of each variant of the image in `file`."""
+    image = _decode_image(file)
+    return {variant: _encode_jpeg(image, edge) for variant, edge in MAX_EDGE_PIXELS.items()}
+
+
+def _decode_image(file: IO[bytes]) -> Image.Image:
+    """Return the image upright, opaque, without metadata, and at most at display size."""
+    display_edge = MAX_EDGE_PIXELS[PhotoVariant.DISPLAY]
+    try:
+        with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise TooManyPixelsError(
+                    f"image size {source.width}x{source.height} exceeds {MAX_PIXEL_COUNT} pixels"
+                )
+            with _decode_semaphore:
+                source.draft("RGB", (display_edge, display_edge))
+                ImageOps.exif_transpose(source, in_place=True)
+                image = source.convert("RGBA")
+                image.thumbnail((display_edge, display_edge))
+    # Pillow's and libheif's decoders report corrupt data with all of these types.
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise UnsupportedImageError(
+            f"file is not a complete image in one of the formats {', '.join(ACCEPTED_FORMATS)}"
+        ) from error
+
+    # Only pixels are pasted, so EXIF, XMP and comments do not reach the new image.
+    background = Image.new("RGB", image.size, "white")
+    background.paste(image, mask=image)
+    return background
+
+
+def _encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
+    resized_image = image.copy()
+    resized_image.thumbnail((max_edge, max_edge))
+    buffer = io.BytesIO()
+    resized_image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return buffer.getvalue()
