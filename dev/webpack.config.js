@@ -1,0 +1,100 @@
+const path = require('node:path');
+const HtmlWebpackPlugin = require('html-webpack-plugin');
+const webpack = require('webpack');
+
+const rootDirectory = path.resolve(__dirname, '..');
+
+// Packages that publish JSX, worklets or untranspiled sources.
+const TRANSPILED_PACKAGES = [
+  '@gorhom',
+  'react-native-css-interop',
+  'react-native-gesture-handler',
+  'react-native-keyboard-controller',
+  'react-native-reanimated',
+  'react-native-root-siblings',
+  'react-native-root-toast',
+  'react-native-worklets',
+];
+
+const babelLoader = {
+  loader: 'babel-loader',
+  options: {
+    cwd: rootDirectory,
+    configFile: false,
+    presets: [
+      // webpack needs the ES module syntax intact.
+      [
+        'module:@react-native/babel-preset',
+        {disableImportExportTransform: true},
+      ],
+      'nativewind/babel',
+    ],
+    sourceType: 'unambiguous',
+  },
+};
+
+module.exports = {
+  mode: 'development',
+  context: rootDirectory,
+  entry: './dev/preview/index.tsx',
+  output: {path: path.join(rootDirectory, 'build/preview'), publicPath: '/'},
+  devtool: 'eval-cheap-module-source-map',
+  cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
+  stats: 'errors-warnings',
+  // react-native-svg requires this module only with react-native-web older than 0.21.4.
+  ignoreWarnings: [/@react-native\/assets-registry/],
+  resolve: {
+    alias: {
+      '@': path.join(rootDirectory, 'src'),
+      'react-native$': 'react-native-web',
+    },
+    // The UI libraries ship their browser implementations as .web.js files.
+    extensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
+  },
+  module: {
+    rules: [
+      {test: /\.m?js$/, resolve: {fullySpecified: false}},
+      {test: /\.tsx?$/, exclude: /node_modules/, use: babelLoader},
+      {
+        test: /\.[jt]sx?$/,
+        include: TRANSPILED_PACKAGES.map(name =>
+          path.join(rootDirectory, 'node_modules', name),
+        ),
+        use: babelLoader,
+      },
+      {
+        test: /\.css$/,
+        use: [
+          'style-loader',
+          'css-loader',
+          {
+            loader: 'postcss-loader',
+            options: {postcssOptions: {plugins: ['tailwindcss']}},
+          },
+        ],
+      },
+      {
+        test: /\.svg$/,
+        issuer: /\.tsx?$/,
+        loader: '@svgr/webpack',
+        options: {native: true},
+      },
+      {test: /\.(otf|png)$/, type: 'asset/resource'},
+    ],
+  },
+  plugins: [
+    new HtmlWebpackPlugin({template: './dev/preview/index.html'}),
+    new webpack.DefinePlugin({
+      __DEV__: true,
+      global: 'globalThis',
+      'process.env.JEST_WORKER_ID': undefined,
+    }),
+  ],
+  devServer: {
+    host: '127.0.0.1',
+    port: Number(process.env.PREVIEW_PORT ?? 8080),
+    historyApiFallback: true,
+    static: false,
+    client: {logging: 'warn'},
+  },
+};
