@@ -1,3 +1,6 @@
+// orval calls Node 22 built-ins such as Map.groupBy, which Node 20 lacks.
+require('core-js/stable');
+
 module.exports = {
   varco: {
     input: './server/openapi.json',
