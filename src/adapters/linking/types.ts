@@ -7,6 +7,6 @@ export interface Linking {
   openUrl: (url: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
-  /** Reports each `varco://` URL that opens the app, including the launch URL. */
+  /** Reports each `varco://` URL that opens the app, including, once, the launch URL. */
   onUrl: Subscribe<string>;
 }

@@ -1,0 +1,13 @@
+import {useLivePlaceUpdates} from '@/features/liveUpdates/useLivePlaceUpdates';
+import {useLocationTracking} from '@/features/location/useLocationTracking';
+import {useNotificationSync} from '@/features/notifications/useNotificationSync';
+import {useReviewQueueSync} from '@/features/reviewQueue/useReviewQueueSync';
+
+/** Work that continues on every screen. It renders nothing, so its updates re-render nothing else. */
+export function BackgroundTasks() {
+  useLocationTracking();
+  useReviewQueueSync();
+  useNotificationSync();
+  useLivePlaceUpdates();
+  return null;
+}

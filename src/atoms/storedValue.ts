@@ -1,0 +1,55 @@
+import {z} from 'zod/mini';
+
+import type {KeyValueStorage} from '@/adapters/keyValueStorage/types';
+
+export interface StoredValue<Value> {
+  key: string;
+  /** Raise it, and add a migration, whenever a released format changes. */
+  version: number;
+  schema: z.ZodMiniType<Value>;
+  defaultValue: Value;
+  /** `migrations[n]` converts a value of version `n` to version `n + 1`. */
+  migrations?: Record<number, (value: unknown) => unknown>;
+}
+
+const envelopeSchema = z.object({version: z.int(), value: z.unknown()});
+
+function decodeValue<Value>(
+  text: string,
+  {key, version, schema, migrations = {}}: StoredValue<Value>,
+): Value {
+  const envelope = envelopeSchema.parse(JSON.parse(text));
+  let {value} = envelope;
+  for (let current = envelope.version; current !== version; current += 1) {
+    const migrate = migrations[current];
+    if (migrate === undefined) {
+      throw new Error(`${key} has no migration from version ${current}`);
+    }
+    value = migrate(value);
+  }
+  return schema.parse(value);
+}
+
+/** Returns `defaultValue` for missing or corrupt data, so that the app always starts. */
+export function readStoredValue<Value>(
+  storage: KeyValueStorage,
+  storedValue: StoredValue<Value>,
+): Value {
+  const text = storage.getItem(storedValue.key);
+  if (text === null) {
+    return storedValue.defaultValue;
+  }
+  try {
+    return decodeValue(text, storedValue);
+  } catch {
+    return storedValue.defaultValue;
+  }
+}
+
+export function writeStoredValue<Value>(
+  storage: KeyValueStorage,
+  {key, version}: StoredValue<Value>,
+  value: Value,
+): void {
+  storage.setItem(key, JSON.stringify({version, value}));
+}
