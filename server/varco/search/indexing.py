@@ -1,0 +1,155 @@
+"""Builds the search index from the catalog, inside the import's transaction."""
+
+import uuid
+from collections.abc import Iterable, Iterator, Sequence
+from typing import Any, NamedTuple
+
+from sqlalchemy import Row, Select, delete, func, select, text
+
+from varco.catalog.bulk import BATCH_SIZE, copy_rows, format_array, iterate_batches
+from varco.catalog.models import (
+    AddressKind,
+    CatalogNamedObject,
+    CatalogPlace,
+    CatalogStreet,
+    CatalogTown,
+)
+from varco.extensions import db
+from varco.search import keys
+from varco.search.lexicon import list_aliases
+from varco.search.models import EntryType, SearchEntry
+from varco.search.normalization import derive_name_variants, split_words
+from varco.search.towns import get_town_size
+
+INSERT_WORDS = text("""
+    INSERT INTO search_word SELECT unnest(string_to_array(:words, ' ')) ON CONFLICT DO NOTHING
+""")
+
+
+class EntryRow(NamedTuple):
+    """The columns of `SearchEntry`, with the last two in PostgreSQL's text form."""
+
+    entry_type: EntryType
+    name: str | None
+    town_name: str | None
+    lat: float
+    lng: float
+    name_variants: str
+    keys: str
+    prominence: float = 1
+    region_id: int | None = None
+    place_id: uuid.UUID | None = None
+    street_id: int | None = None
+    subcategory: str | None = None
+    town_kind: str | None = None
+    address: str | None = None
+
+
+def index_region_addresses(region_id: int) -> None:
+    """Replace the entries of the region's towns, streets and named objects."""
+    db.session.execute(delete(SearchEntry).where(SearchEntry.region_id == region_id))
+    vocabulary: set[str] = set()
+    _write_entries(_build_address_rows(region_id, vocabulary), vocabulary)
+
+
+def index_places(place_ids: Select[uuid.UUID]) -> None:
+    """Replace the entries of `place_ids`. A place that is unlisted or gone gets none."""
+    db.session.execute(
+        delete(SearchEntry).where(SearchEntry.place_id.in_(place_ids)),
+        execution_options={"synchronize_session": False},
+    )
+    vocabulary: set[str] = set()
+    _write_entries(_build_place_rows(place_ids, vocabulary), vocabulary)
+
+
+def _build_address_rows(region_id: int, vocabulary: set[str]) -> Iterator[EntryRow]:
+    for town in _stream_region_rows(CatalogTown, region_id, CatalogTown.kind):
+        variants = derive_name_variants([town.name, *town.alternative_names])
+        town_keys = [key for variant in variants for key in keys.list_town_keys(variant.split())]
+        yield _build_row(EntryType.TOWN, town, vocabulary, town_keys)._replace(
+            region_id=region_id, town_kind=town.kind, prominence=get_town_size(town.kind).prominence
+        )
+    street_keys = [keys.format_type_key(EntryType.STREET)]
+    for street in _stream_region_rows(CatalogStreet, region_id):
+        row = _build_row(EntryType.STREET, street, vocabulary, street_keys)
+        yield row._replace(region_id=region_id, street_id=street.id)
+    for named_object in _stream_region_rows(CatalogNamedObject, region_id):
+        yield _build_row(EntryType.NAMED_OBJECT, named_object, vocabulary)._replace(
+            region_id=region_id
+        )
+
+
+def _build_place_rows(place_ids: Select[uuid.UUID], vocabulary: set[str]) -> Iterator[EntryRow]:
+    statement = _select_named_rows(
+        CatalogPlace, CatalogPlace.subcategory, CatalogPlace.address, CatalogPlace.address_kind
+    ).where(CatalogPlace.id.in_(place_ids), CatalogPlace.is_listed)
+    for place in db.session.execute(statement):
+        place_keys = [keys.format_type_key(place.subcategory), *_list_street_keys(place)]
+        yield _build_row(EntryType.PLACE, place, vocabulary, place_keys)._replace(
+            place_id=place.id, subcategory=place.subcategory, address=place.address
+        )
+
+
+def _stream_region_rows(
+    model: type[CatalogTown | CatalogStreet | CatalogNamedObject], region_id: int, *columns: Any
+) -> Iterable[Row[*tuple[Any, ...]]]:
+    return db.session.execute(
+        _select_named_rows(model, *columns).where(model.region_id == region_id)
+    )
+
+
+def _select_named_rows(
+    model: type[CatalogTown | CatalogStreet | CatalogNamedObject | CatalogPlace], *columns: Any
+) -> Select[*tuple[Any, ...]]:
+    # In map order, so that the entries of one lookup share few pages.
+    return (
+        select(
+            model.id,
+            model.name,
+            model.alternative_names,
+            model.town_name,
+            model.lat,
+            model.lng,
+            *columns,
+        )
+        .order_by(func.floor(model.lat * keys.CELL_RESOLUTIONS[1]), model.lng)
+        .execution_options(yield_per=BATCH_SIZE)
+    )
+
+
+def _list_street_keys(place: Row[*tuple[Any, ...]]) -> list[str]:
+    if place.address_kind is AddressKind.TOWN:
+        return []
+    words = split_words(place.address.removesuffix(f", {place.town_name}"))
+    return [keys.format_street_key(form) for word in words for form in (word, *list_aliases(word))]
+
+
+def _build_row(
+    entry_type: EntryType,
+    source: Row[*tuple[Any, ...]],
+    vocabulary: set[str],
+    extra_keys: Sequence[str] = (),
+) -> EntryRow:
+    """Return the row of the catalog's `source`, and add the words of its names to `vocabulary`."""
+    _, name, alternative_names, town_name, lat, lng, *_ = source
+    variants = derive_name_variants([name or "", *alternative_names])
+    entry_keys = {*extra_keys, *keys.list_cell_keys(lat, lng)}
+    for variant in variants:
+        words = variant.split()
+        vocabulary.update(words)
+        entry_keys.add(keys.format_name_key(words))
+        entry_keys.update(*map(keys.list_word_keys, words))
+    return EntryRow(
+        entry_type, name, town_name, lat, lng, format_array(variants), " ".join(entry_keys)
+    )
+
+
+def _write_entries(rows: Iterable[EntryRow], vocabulary: set[str]) -> None:
+    # GIN merges its pending list in sorted batches, far faster than it inserts key by key.
+    db.session.execute(
+        text("SET LOCAL gin_pending_list_limit = '32MB'; SET LOCAL work_mem = '64MB'")
+    )
+    copy_rows(SearchEntry.__tablename__, EntryRow._fields, rows)
+    db.session.execute(text("SELECT gin_clean_pending_list('ix_search_entry_keys')"))
+    for words in iterate_batches(sorted(vocabulary)):
+        db.session.execute(INSERT_WORDS, {"words": " ".join(words)})

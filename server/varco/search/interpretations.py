@@ -1,0 +1,186 @@
+"""The ways to read a query: which words are the name, house number, town, kind and street.
+
+"via 20 settembre 12" has two numbers, and "bar milano" is a name or a kind and a town. Search
+looks up every interpretation and lets the costs decide.
+"""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+
+from varco.catalog.categories import Subcategory
+from varco.search import costs
+from varco.search.kind_phrases import KIND_WORDS, MAX_PHRASE_LENGTH, match_kind_phrase
+from varco.search.lexicon import HOUSE_NUMBER_MARKERS, HOUSE_NUMBER_SUFFIXES
+from varco.search.terms import Term
+from varco.search.towns import TownMatch
+
+MAX_INTERPRETATION_COUNT = 16
+POSTCODE_LENGTHS = range(4, 7)
+MAX_PROVINCE_CODE_LENGTH = 2
+
+
+@dataclass(frozen=True, eq=False)
+class Interpretation:
+    name_terms: tuple[Term, ...]
+    cost: float = 0.0
+    house_number: str | None = None
+    town: TownMatch | None = None
+    subcategories: tuple[Subcategory, ...] = ()
+    street_terms: tuple[Term, ...] = ()
+    is_street_only: bool = False
+    requires_whole_name: bool = False
+
+
+def list_interpretations(terms: list[Term], towns: list[TownMatch]) -> list[Interpretation]:
+    literal = Interpretation(tuple(terms))
+    found = [literal]
+    found += list(_extract_house_number(literal))
+    found += [result for base in found for town in towns for result in _extract_town(base, town)]
+    found += [result for base in found for result in _extract_street(base)]
+    found += [result for base in found for result in _extract_kind(base)]
+    # "via" alone, beside a number or a town, would match every street.
+    others = [
+        replace(other, requires_whole_name=_is_generic(other.name_terms)) for other in found[1:]
+    ]
+    return _select_cheapest([literal, *others])
+
+
+def list_street_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
+    """Allow for a wrong street type, or a given name that the stored street name lacks."""
+    return _select_cheapest(
+        [
+            replace(
+                _ignore_term(base, term),
+                is_street_only=True,
+                requires_whole_name=not term.is_street_type,
+            )
+            for base in bases
+            if base.name_terms and base.name_terms[0].is_street_type and not base.street_terms
+            for term in base.name_terms[:-1]
+            if not term.is_optional and not term.is_number and not _is_generic(base.name_terms[-1:])
+        ]
+    )
+
+
+def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
+    """Allow for one word that belongs to nothing, or a place's street without its type."""
+    found = []
+    for base in bases:
+        if (
+            len(base.name_terms) + bool(base.subcategories) > 1
+            and not base.is_street_only
+            and not base.street_terms
+        ):
+            found.append(_split_street(base, len(base.name_terms) - 1))
+        for term in base.name_terms:
+            relaxed = replace(_ignore_term(base, term), requires_whole_name=True)
+            if not term.is_optional and any(map(_is_distinctive, relaxed.name_terms)):
+                found.append(relaxed)
+    return _select_cheapest(found)
+
+
+def _extract_house_number(base: Interpretation) -> Iterator[Interpretation]:
+    terms = base.name_terms
+    for index, term in enumerate(terms):
+        if not term.is_number:
+            continue
+        start = index - 1 if index and terms[index - 1].text in HOUSE_NUMBER_MARKERS else index
+        has_suffix = index + 1 < len(terms) and _is_number_suffix(terms[index + 1])
+        for end in (index + 2, index + 1) if has_suffix else (index + 1,):
+            name_terms = tuple(
+                other for other in terms[:start] + terms[end:] if not _is_postcode(other)
+            )
+            if name_terms:
+                yield Interpretation(
+                    name_terms,
+                    cost=costs.HOUSE_NUMBER,
+                    house_number=" ".join(part.text for part in terms[index:end]),
+                    is_street_only=True,
+                )
+
+
+def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretation]:
+    if not set(town.terms) <= set(base.name_terms):
+        return
+    before = tuple(term for term in base.name_terms if term.position < town.terms[0].position)
+    after = tuple(term for term in base.name_terms if term.position > town.terms[-1].position)
+    located = replace(base, town=town, cost=base.cost + town.cost + costs.NAMED_TOWN)
+    # "in", "a", "di" before the town belong to neither it nor the name.
+    name_terms = _strip_optional_tail(before) + after
+    if name_terms:
+        yield replace(located, name_terms=name_terms)
+    # A postal address goes on after the town with a province, a region or a country.
+    follows_number = bool(before) and town.terms[0].position - before[-1].position > 1
+    is_province = len(after) == 1 and len(after[0].text) <= MAX_PROVINCE_CODE_LENGTH
+    if before and after and (follows_number or is_province) and not after[0].is_number:
+        yield replace(located, name_terms=before, cost=located.cost + costs.WORD_AFTER_TOWN)
+
+
+def _extract_street(base: Interpretation) -> Iterator[Interpretation]:
+    """Read "farmacia via roma" as a place on a street."""
+    for index, term in enumerate(base.name_terms[:-1]):
+        if term.is_street_type and not _is_generic(base.name_terms[:index] or (term,)):
+            yield _split_street(base, index)
+            return
+
+
+def _split_street(base: Interpretation, index: int) -> Interpretation:
+    return replace(
+        base,
+        name_terms=_strip_optional_tail(base.name_terms[:index]),
+        street_terms=base.name_terms[index:],
+        house_number=None,
+        is_street_only=False,
+        cost=base.cost + costs.STREET_OF_PLACE,
+    )
+
+
+def _extract_kind(base: Interpretation) -> Iterator[Interpretation]:
+    """Read the first or last words as a kind of place, such as "farmacia" or "post office"."""
+    if base.is_street_only:
+        return
+    terms = base.name_terms
+    for length in range(1, min(len(terms), MAX_PHRASE_LENGTH) + 1):
+        splits = {terms[:length]: terms[length:], terms[-length:]: terms[:-length]}
+        for phrase_terms, name_terms in splits.items():
+            subcategories, cost = match_kind_phrase(phrase_terms)
+            if not subcategories:
+                continue
+            if name_terms:
+                cost += costs.KIND_WITH_NAME
+            elif base.town:
+                cost += costs.KIND_WITH_TOWN
+            yield replace(
+                base, name_terms=name_terms, subcategories=subcategories, cost=base.cost + cost
+            )
+
+
+def _ignore_term(base: Interpretation, ignored: Term) -> Interpretation:
+    name_terms = tuple(term for term in base.name_terms if term is not ignored)
+    return replace(base, name_terms=name_terms, cost=base.cost + costs.IGNORED_WORD)
+
+
+def _select_cheapest(interpretations: list[Interpretation]) -> list[Interpretation]:
+    return sorted(interpretations, key=lambda option: option.cost)[:MAX_INTERPRETATION_COUNT]
+
+
+def _strip_optional_tail(terms: tuple[Term, ...]) -> tuple[Term, ...]:
+    while terms and terms[-1].is_optional:
+        terms = terms[:-1]
+    return terms
+
+
+def _is_generic(terms: tuple[Term, ...]) -> bool:
+    return bool(terms) and all(term.is_generic for term in terms)
+
+
+def _is_distinctive(term: Term) -> bool:
+    return not (term.is_generic or term.is_number or term.text in KIND_WORDS)
+
+
+def _is_number_suffix(term: Term) -> bool:
+    return term.text in HOUSE_NUMBER_SUFFIXES or (len(term.text) == 1 and term.text.isalpha())
+
+
+def _is_postcode(term: Term) -> bool:
+    return term.text.isdecimal() and len(term.text) in POSTCODE_LENGTHS

@@ -1,0 +1,77 @@
+"""The keys of the search index. Indexing writes them and retrieval asks for them.
+
+| Key        | The entry                                               |
+|------------|---------------------------------------------------------|
+| `roma`     | has this word, or a word with this alias, in a name     |
+| `rom~`     | has a longer word that starts this way                  |
+| `=viaroma` | has this whole name                                     |
+| `^como`    | is a town with this name (`^com~`: the start of it)     |
+| `@roma`    | is a place with this word in its street                 |
+| `#street`  | is of this type or subcategory                          |
+| `1_743_181`| lies in this map cell: level, row and column            |
+"""
+
+import math
+from collections.abc import Iterable
+from functools import lru_cache
+
+from varco.coordinates import Coordinates
+from varco.search.lexicon import list_aliases
+from varco.search.normalization import MAX_WORD_LENGTH
+
+MAX_PREFIX_LENGTH = 10
+MIN_TOWN_PREFIX_LENGTH = 3
+# Cells per degree at each level: about 1.7 km, 7 km, 28 km and 220 km.
+CELL_RESOLUTIONS = (64, 16, 4, 0.5)
+
+
+def format_prefix_key(prefix: str) -> str:
+    return f"{prefix[:MAX_PREFIX_LENGTH]}~"
+
+
+def format_name_key(words: Iterable[str]) -> str:
+    return "=" + "".join(words)[:MAX_WORD_LENGTH]
+
+
+def format_town_key(joined_words: str, *, is_prefix: bool) -> str:
+    return "^" + joined_words[:MAX_WORD_LENGTH] + ("~" if is_prefix else "")
+
+
+def format_street_key(word: str) -> str:
+    return f"@{word}"
+
+
+def format_type_key(type_name: str) -> str:
+    return f"#{type_name}"
+
+
+@lru_cache(maxsize=100_000)
+def list_word_keys(word: str) -> tuple[str, ...]:
+    prefix_lengths = range(1, min(len(word), MAX_PREFIX_LENGTH + 1))
+    return (word, *list_aliases(word), *(format_prefix_key(word[:end]) for end in prefix_lengths))
+
+
+def list_town_keys(words: Iterable[str]) -> list[str]:
+    joined = "".join(words)
+    prefixes = (joined[:end] for end in range(MIN_TOWN_PREFIX_LENGTH, len(joined)))
+    return [
+        format_town_key(joined, is_prefix=False),
+        *(format_town_key(prefix, is_prefix=True) for prefix in prefixes),
+    ]
+
+
+def list_cell_keys(lat: float, lng: float) -> list[str]:
+    """Return the cell that contains the point at each level."""
+    return [
+        f"{level}_{math.floor(lat * resolution)}_{math.floor(lng * resolution)}"
+        for level, resolution in enumerate(CELL_RESOLUTIONS)
+    ]
+
+
+def list_surrounding_cell_keys(origin: Coordinates) -> list[list[str]]:
+    """Return the 2 x 2 cells nearest to `origin` at each level; each block contains the last."""
+    blocks = []
+    for level, resolution in enumerate(CELL_RESOLUTIONS):
+        row, column = round(origin.lat * resolution), round(origin.lng * resolution)
+        blocks.append([f"{level}_{y}_{x}" for y in (row - 1, row) for x in (column - 1, column)])
+    return blocks

@@ -1,0 +1,90 @@
+"""Suggestions for a search query."""
+
+import uuid
+from dataclasses import dataclass
+from enum import StrEnum
+
+from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Category, Subcategory
+from varco.coordinates import Coordinates
+from varco.search import costs
+from varco.search.entries import configure_planner
+from varco.search.interpretations import (
+    Interpretation,
+    list_interpretations,
+    list_last_relaxations,
+    list_street_relaxations,
+)
+from varco.search.ranking import Match, rank_candidates, select_best_matches, sort_matches
+from varco.search.retrieval import fetch_candidates
+from varco.search.spelling import correct_terms
+from varco.search.terms import Term, parse_terms
+from varco.search.towns import find_towns
+
+
+class SuggestionType(StrEnum):
+    PLACE = "place"
+    ADDRESS = "address"
+
+
+@dataclass(frozen=True)
+class Suggestion:
+    type: SuggestionType
+    name: str | None
+    secondary_text: str
+    lat: float
+    lng: float
+    place_id: uuid.UUID | None
+    category: Category | None
+    subcategory: Subcategory | None
+
+
+def find_suggestions(query: str, proximity: Coordinates | None) -> list[Suggestion]:
+    """Return the best matches for `query`. Each pass is looser and runs only when needed."""
+    terms = parse_terms(query)
+    if not terms:
+        return []
+    configure_planner()
+    interpretations, matches = _search_terms(terms, proximity)
+    if not matches or matches[0].total_cost > costs.GOOD_MATCH:
+        interpretations, corrected_matches = _search_terms(correct_terms(terms), proximity)
+        matches = sort_matches(matches + corrected_matches)
+    if not matches or matches[0].total_cost > costs.GOOD_MATCH:
+        matches = sort_matches(
+            matches + _find_matches(list_street_relaxations(interpretations), proximity)
+        )
+    if not matches:
+        matches = _find_matches(list_last_relaxations(interpretations), proximity)
+    return [_build_suggestion(match) for match in select_best_matches(matches)]
+
+
+def _search_terms(
+    terms: list[Term], proximity: Coordinates | None
+) -> tuple[list[Interpretation], list[Match]]:
+    towns = find_towns(terms, proximity)
+    interpretations = list_interpretations(terms, towns)
+    # The index returns the nearest entries, which can leave out a distant city.
+    literal = interpretations[0]
+    town_candidates = [(literal, town.entry) for town in towns if len(town.terms) == len(terms)]
+    candidates = fetch_candidates(interpretations, proximity) + town_candidates
+    return interpretations, rank_candidates(candidates, proximity)
+
+
+def _find_matches(
+    interpretations: list[Interpretation], proximity: Coordinates | None
+) -> list[Match]:
+    return rank_candidates(fetch_candidates(interpretations, proximity), proximity)
+
+
+def _build_suggestion(match: Match) -> Suggestion:
+    entry = match.entry
+    subcategory = Subcategory(entry.subcategory) if entry.subcategory else None
+    return Suggestion(
+        type=SuggestionType.PLACE if entry.place_id else SuggestionType.ADDRESS,
+        name=f"{entry.name} {match.house_number}" if match.house_number else entry.name,
+        secondary_text=entry.address or entry.town_name or "",
+        lat=match.coordinates.lat,
+        lng=match.coordinates.lng,
+        place_id=entry.place_id,
+        category=CATEGORY_BY_SUBCATEGORY[subcategory] if subcategory else None,
+        subcategory=subcategory,
+    )
