@@ -6,7 +6,7 @@ import {TONES, type Tone} from '@/theme/tones';
 import {Icon, type IconGlyph} from './Icon';
 import {Text} from './Text';
 
-interface TagProps {
+export interface TagProps {
   text: string;
   tone: Tone;
   icon?: IconGlyph;
