@@ -1,9 +1,11 @@
 """Web Mercator coordinates, distances, and PostgreSQL's built-in `point` type."""
 
 import math
-from typing import Any, NamedTuple
+from typing import Any
 
 from sqlalchemy.types import UserDefinedType
+
+from varco.coordinates import Coordinates
 
 EARTH_RADIUS_M = 6_371_008.8
 METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
@@ -14,11 +16,6 @@ MERCATOR_SQL = (
     "point((lng + 180) / 360, 0.5 + asinh(tan(radians("
     f"least(greatest(lat, -{MAX_MERCATOR_LAT}), {MAX_MERCATOR_LAT})))) / (2 * pi()))"
 )
-
-
-class Coordinates(NamedTuple):
-    lat: float
-    lng: float
 
 
 class Point(UserDefinedType[str]):

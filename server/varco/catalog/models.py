@@ -10,13 +10,13 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, BigInteger, Computed, DateTime, Enum, Index, Integer, Text, text
+from sqlalchemy import JSON, BigInteger, Computed, Index, Integer, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from varco.catalog.categories import Category, Subcategory
 from varco.catalog.geometry import MERCATOR_SQL, Point
-from varco.database import Base
+from varco.extensions import Base
 
 
 class AddressKind(StrEnum):
@@ -35,22 +35,12 @@ def derive_place_id(provider_place_id: str) -> uuid.UUID:
     return uuid.uuid5(uuid.NAMESPACE_URL, provider_place_id)
 
 
-def build_enum_type(enum_class: type[StrEnum]) -> Enum:
-    """Return a column type that stores the members' values, as the API spells them."""
-    return Enum(
-        enum_class,
-        native_enum=False,
-        length=32,
-        values_callable=lambda members: [member.value for member in members],
-    )
-
-
 class CatalogRegion(Base):
     __tablename__ = "catalog_region"
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    name: Mapped[str] = mapped_column(Text, unique=True)
-    imported_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    name: Mapped[str] = mapped_column(unique=True)
+    imported_at: Mapped[datetime]
 
 
 class CatalogPlace(Base):
@@ -62,32 +52,39 @@ class CatalogPlace(Base):
             postgresql_using="gist",
             postgresql_where=text("is_listed"),
         ),
+        # Most places pass no feature or badge filter, so filtered queries skip them here.
+        Index(
+            "ix_catalog_place_filtered_mercator",
+            "mercator",
+            postgresql_using="gist",
+            postgresql_where=text("is_listed AND filter_mask > 0"),
+        ),
     )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
-    provider_place_id: Mapped[str] = mapped_column(Text)
+    provider_place_id: Mapped[str]
     region_ids: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     # False for a reviewed place that no region contains any more.
     is_listed: Mapped[bool] = mapped_column(default=True)
-    name: Mapped[str | None] = mapped_column(Text)
+    name: Mapped[str | None]
     alternative_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
-    category: Mapped[Category] = mapped_column(build_enum_type(Category))
-    subcategory: Mapped[Subcategory] = mapped_column(build_enum_type(Subcategory))
+    category: Mapped[Category]
+    subcategory: Mapped[Subcategory]
     lat: Mapped[float]
     lng: Mapped[float]
-    mercator: Mapped[str] = mapped_column(Point, Computed(MERCATOR_SQL), deferred=True)
+    mercator: Mapped[str] = mapped_column(Point, Computed(MERCATOR_SQL, persisted=True), deferred=True)
     # "STREET NUMBER, TOWN" when exact, "STREET, TOWN" when near, "TOWN" or "" otherwise.
-    address: Mapped[str] = mapped_column(Text)
-    address_kind: Mapped[AddressKind] = mapped_column(build_enum_type(AddressKind))
-    town_name: Mapped[str | None] = mapped_column(Text)
-    phone: Mapped[str | None] = mapped_column(Text)
-    website: Mapped[str | None] = mapped_column(Text)
-    opening_hours: Mapped[str | None] = mapped_column(Text)
-    level: Mapped[str | None] = mapped_column(Text)
-    toilet_access: Mapped[ToiletAccess | None] = mapped_column(build_enum_type(ToiletAccess))
+    address: Mapped[str]
+    address_kind: Mapped[AddressKind]
+    town_name: Mapped[str | None]
+    phone: Mapped[str | None]
+    website: Mapped[str | None]
+    opening_hours: Mapped[str | None]
+    level: Mapped[str | None]
+    toilet_access: Mapped[ToiletAccess | None]
     has_toilet_fee: Mapped[bool | None]
-    osm_wheelchair: Mapped[str | None] = mapped_column(Text)
-    osm_toilets_wheelchair: Mapped[str | None] = mapped_column(Text)
+    osm_wheelchair: Mapped[str | None]
+    osm_toilets_wheelchair: Mapped[str | None]
     osm_date: Mapped[date | None]
 
     # Copies of what a pin shows, written by `varco.places.map_index`.
@@ -113,7 +110,7 @@ class RegionRow(Base):
 class NamedRegionRow(RegionRow):
     __abstract__ = True
 
-    name: Mapped[str] = mapped_column(Text)
+    name: Mapped[str]
     alternative_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
 
 
@@ -121,9 +118,10 @@ class CatalogTown(NamedRegionRow):
     __tablename__ = "catalog_town"
 
     # The value of the `place` tag: city, town, village, hamlet, suburb, quarter or neighbourhood.
-    kind: Mapped[str] = mapped_column(Text)
+    kind: Mapped[str]
+    population: Mapped[int | None]
     # The municipality that contains this town, when that has another name.
-    town_name: Mapped[str | None] = mapped_column(Text)
+    town_name: Mapped[str | None]
 
 
 class CatalogStreet(NamedRegionRow):
@@ -131,15 +129,16 @@ class CatalogStreet(NamedRegionRow):
 
     __tablename__ = "catalog_street"
 
-    town_name: Mapped[str | None] = mapped_column(Text)
+    town_name: Mapped[str | None]
 
 
 class CatalogHouseNumber(RegionRow):
     __tablename__ = "catalog_house_number"
+    __table_args__ = (Index(None, "street_id", "number"),)
 
-    street_id: Mapped[int] = mapped_column(BigInteger, index=True)
+    street_id: Mapped[int] = mapped_column(BigInteger)
     # One number, spelled as tagged: "24/a", "13 F", "14-16". Lists are split into rows.
-    number: Mapped[str] = mapped_column(Text)
+    number: Mapped[str]
 
 
 class CatalogNamedObject(NamedRegionRow):
@@ -147,4 +146,4 @@ class CatalogNamedObject(NamedRegionRow):
 
     __tablename__ = "catalog_named_object"
 
-    town_name: Mapped[str | None] = mapped_column(Text)
+    town_name: Mapped[str | None]
