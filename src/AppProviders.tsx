@@ -19,7 +19,11 @@ interface AppProvidersProps extends PropsWithChildren {
   queryClient: QueryClient;
 }
 
-export function AppProviders({store, queryClient, children}: AppProvidersProps) {
+export function AppProviders({
+  store,
+  queryClient,
+  children,
+}: AppProvidersProps) {
   const [i18n] = useState(() =>
     createI18n(store.get(adaptersAtom).locale.getLanguageCodes()),
   );

@@ -7,7 +7,8 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 type GeneratedApi = ReturnType<typeof getVarcoApi>;
 
 /** Operations whose parameters hold coordinates. They must never carry the token. */
-type LocationOperation = 'listPlaces' | 'listNearbyPlaces' | 'searchSuggestions';
+type LocationOperation =
+  'listPlaces' | 'listNearbyPlaces' | 'searchSuggestions';
 
 export type LocationApi = Pick<GeneratedApi, LocationOperation>;
 export type Api = Omit<GeneratedApi, LocationOperation>;

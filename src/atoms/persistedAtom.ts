@@ -20,7 +20,8 @@ export function createPersistedAtom<Value>(
   return atom(
     get => get(valueAtom),
     (get, set, update: Update<Value>) => {
-      const value = update instanceof Function ? update(get(valueAtom)) : update;
+      const value =
+        update instanceof Function ? update(get(valueAtom)) : update;
       writeStoredValue(get(adaptersAtom).keyValueStorage, storedValue, value);
       set(valueAtom, value);
     },

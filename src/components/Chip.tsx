@@ -55,7 +55,11 @@ export function Chip({
         )}
         style={variant === 'floating' ? SHADOWS.floating : undefined}>
         {glyph && <Icon glyph={glyph} size={18} color={foreground} />}
-        <Text size="label" weight="medium" color={foreground} className="shrink">
+        <Text
+          size="label"
+          weight="medium"
+          color={foreground}
+          className="shrink">
           {title}
         </Text>
       </View>

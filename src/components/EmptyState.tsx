@@ -26,7 +26,9 @@ export function EmptyState({icon, title, message, children}: EmptyStateProps) {
           {message}
         </Text>
       </View>
-      {children && <View className="min-w-48 max-w-full gap-2">{children}</View>}
+      {children && (
+        <View className="min-w-48 max-w-full gap-2">{children}</View>
+      )}
     </View>
   );
 }

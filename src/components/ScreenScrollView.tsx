@@ -1,4 +1,9 @@
-import {type PropsWithChildren, type ReactNode, type Ref, useState} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,

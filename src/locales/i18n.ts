@@ -1,4 +1,5 @@
 import {type i18n as I18n, createInstance} from 'i18next';
+
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 

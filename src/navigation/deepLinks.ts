@@ -6,8 +6,7 @@ const PLACE_URL_PATTERN = new RegExp(
 );
 
 export type DeepLink =
-  | {type: 'place'; placeId: string}
-  | {type: 'placesToReview'};
+  {type: 'place'; placeId: string} | {type: 'placesToReview'};
 
 export function buildPlaceUrl(placeId: string): string {
   return `${URL_SCHEME}://places/${placeId}`;

@@ -20,22 +20,23 @@ import {UpdatesScreen} from '@/screens/UpdatesScreen';
 
 import type {ScreenName, ScreenProps} from './types';
 
-export const SCREENS: {[Name in ScreenName]: ComponentType<ScreenProps<Name>>} = {
-  About: AboutScreen,
-  DeleteAccount: DeleteAccountScreen,
-  DisplayName: DisplayNameScreen,
-  HiddenAuthors: HiddenAuthorsScreen,
-  Map: MapScreen,
-  Moderation: ModerationScreen,
-  MyNeeds: MyNeedsScreen,
-  MyReviews: MyReviewsScreen,
-  NotificationSettings: NotificationSettingsScreen,
-  PhotoViewer: PhotoViewerScreen,
-  PlacesToReview: PlacesToReviewScreen,
-  Profile: ProfileScreen,
-  ReviewForm: ReviewFormScreen,
-  SavedPlaces: SavedPlacesScreen,
-  Search: SearchScreen,
-  SignIn: SignInScreen,
-  Updates: UpdatesScreen,
-};
+export const SCREENS: {[Name in ScreenName]: ComponentType<ScreenProps<Name>>} =
+  {
+    About: AboutScreen,
+    DeleteAccount: DeleteAccountScreen,
+    DisplayName: DisplayNameScreen,
+    HiddenAuthors: HiddenAuthorsScreen,
+    Map: MapScreen,
+    Moderation: ModerationScreen,
+    MyNeeds: MyNeedsScreen,
+    MyReviews: MyReviewsScreen,
+    NotificationSettings: NotificationSettingsScreen,
+    PhotoViewer: PhotoViewerScreen,
+    PlacesToReview: PlacesToReviewScreen,
+    Profile: ProfileScreen,
+    ReviewForm: ReviewFormScreen,
+    SavedPlaces: SavedPlacesScreen,
+    Search: SearchScreen,
+    SignIn: SignInScreen,
+    Updates: UpdatesScreen,
+  };

@@ -5,8 +5,7 @@ import type {Coordinate} from '@/utils/geometry';
 
 /** What the map shows when another screen or a link opens it. */
 export type MapTarget =
-  | {type: 'place'; placeId: string}
-  | {type: 'address'; coordinate: Coordinate};
+  {type: 'place'; placeId: string} | {type: 'address'; coordinate: Coordinate};
 
 export type RootStackParams = {
   About: undefined;

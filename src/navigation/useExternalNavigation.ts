@@ -36,7 +36,10 @@ export function useExternalNavigation(
         navigation.navigate('PlacesToReview');
       }
     };
-    const subscriptions = [linking.onUrl(openUrl), pushGateway.onPress(openUrl)];
+    const subscriptions = [
+      linking.onUrl(openUrl),
+      pushGateway.onPress(openUrl),
+    ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [navigation, linking, pushGateway, showToast, t]);
 

@@ -39,7 +39,11 @@ export interface RenderContext {
 
 export async function renderWithProviders(
   children: ReactNode,
-  {adapters = createTestAdapters(), member, initializeStore}: RenderOptions = {},
+  {
+    adapters = createTestAdapters(),
+    member,
+    initializeStore,
+  }: RenderOptions = {},
 ): Promise<RenderContext> {
   const store = createAppStore(adapters);
   if (member) {

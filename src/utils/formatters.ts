@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
+
 import 'dayjs/locale/it';
+
 import type {i18n as I18n} from 'i18next';
 
 export interface Formatters {

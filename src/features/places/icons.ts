@@ -1,4 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -12,9 +13,13 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import Trees from 'lucide-react-native/icons/trees';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Utensils from 'lucide-react-native/icons/utensils';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 
-import type {Category, Feature, PlaceSummary, Subcategory} from '@/api/generated/model';
+import type {
+  Category,
+  Feature,
+  PlaceSummary,
+  Subcategory,
+} from '@/api/generated/model';
 import type {IconGlyph} from '@/components/Icon';
 
 export const CATEGORY_ICONS: Record<Category, IconGlyph> = {

@@ -5,7 +5,9 @@ import type {PlaceSummary, PublicPlace} from '@/api/generated/model';
 export interface PlaceText {
   /** An unnamed place, such as a public toilet, goes by its subcategory. */
   getPlaceName: (place: Pick<PlaceSummary, 'name' | 'subcategory'>) => string;
-  formatAddress: (place: Pick<PublicPlace, 'address' | 'addressKind'>) => string;
+  formatAddress: (
+    place: Pick<PublicPlace, 'address' | 'addressKind'>,
+  ) => string;
 }
 
 export function usePlaceText(): PlaceText {

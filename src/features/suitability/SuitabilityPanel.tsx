@@ -40,6 +40,10 @@ function BarrierNotice({place}: {place: PlaceSummary}) {
   }
   const {tone, panelIcon} = STATUS_APPEARANCES.unsuitable;
   return (
-    <Notice tone={tone} icon={panelIcon} message={formatFindings(t, [entrance])} />
+    <Notice
+      tone={tone}
+      icon={panelIcon}
+      message={formatFindings(t, [entrance])}
+    />
   );
 }

@@ -22,7 +22,8 @@ const LEVEL_RANGE_PATTERN = /^(-?\d+(?:\.\d+)?)(?:-(-?\d+(?:\.\d+)?))?$/;
 /** `level` is an OpenStreetMap value such as "1", "-1;0" or "0-2". Unrecognized values are false. */
 export function includesGroundFloor(level: string): boolean {
   return level.split(';').some(range => {
-    const [, first, last = first] = LEVEL_RANGE_PATTERN.exec(range.replaceAll(' ', '')) ?? [];
+    const [, first, last = first] =
+      LEVEL_RANGE_PATTERN.exec(range.replaceAll(' ', '')) ?? [];
     const floors = [Number(first), Number(last)];
     return Math.min(...floors) <= 0 && Math.max(...floors) >= 0;
   });

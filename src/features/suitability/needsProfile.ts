@@ -8,7 +8,11 @@ export const MOBILITY_AIDS = [
   'mobilityScooter',
   'walker',
 ] as const;
-export const STEP_TOLERANCES = ['none', 'singleLowStep', 'withHandrail'] as const;
+export const STEP_TOLERANCES = [
+  'none',
+  'singleLowStep',
+  'withHandrail',
+] as const;
 export const DOOR_WIDTHS_CM = [70, 80, 90] as const;
 
 const needsProfileSchema = z.object({

@@ -43,7 +43,9 @@ export function MyNeedsScreen({navigation}: ScreenProps<'MyNeeds'>) {
   return (
     <Screen title={t('title')}>
       <ScreenScrollView
-        actions={<Button title={t('common:save')} onPress={() => saveNeeds()} />}>
+        actions={
+          <Button title={t('common:save')} onPress={() => saveNeeds()} />
+        }>
         <FormProvider {...form}>
           <View className="gap-5 px-gutter pt-2">
             <MobilityAidSection />

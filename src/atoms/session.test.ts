@@ -1,0 +1,69 @@
+import {createTestAdapters} from '@/testing/adapters';
+import {buildUser} from '@/testing/factories';
+
+import {createAppStore} from './adapters';
+import {
+  expireSessionAtom,
+  isSessionRestoredAtom,
+  memberIdAtom,
+  restoreSessionAtom,
+  startSessionAtom,
+} from './session';
+
+const user = buildUser();
+
+async function createSignedInStore(adapters = createTestAdapters()) {
+  const store = createAppStore(adapters);
+  await store.set(startSessionAtom, {token: 'current-token', user});
+  return store;
+}
+
+describe('restoreSessionAtom', () => {
+  it('restores the member after a restart', async () => {
+    const adapters = createTestAdapters();
+    await createSignedInStore(adapters);
+    const store = createAppStore(adapters);
+
+    await store.set(restoreSessionAtom);
+
+    expect(store.get(memberIdAtom)).toBe(user.id);
+  });
+
+  it('clears a token that survived a reinstall', async () => {
+    const adapters = createTestAdapters();
+    await adapters.tokenStorage.setToken('previous-token');
+
+    await createAppStore(adapters).set(restoreSessionAtom);
+
+    expect(await adapters.tokenStorage.getToken()).toBeNull();
+  });
+
+  it('completes when the keychain is unreadable', async () => {
+    const adapters = createTestAdapters();
+    await createSignedInStore(adapters);
+    adapters.tokenStorage.getToken = () => Promise.reject(new Error('locked'));
+    const store = createAppStore(adapters);
+
+    await store.set(restoreSessionAtom);
+
+    expect(store.get(isSessionRestoredAtom)).toBe(true);
+  });
+});
+
+describe('expireSessionAtom', () => {
+  it('signs out when the current token is rejected', async () => {
+    const store = await createSignedInStore();
+
+    await store.set(expireSessionAtom, 'current-token');
+
+    expect(store.get(memberIdAtom)).toBeNull();
+  });
+
+  it('ignores the rejection of a previous token', async () => {
+    const store = await createSignedInStore();
+
+    await store.set(expireSessionAtom, 'previous-token');
+
+    expect(store.get(memberIdAtom)).toBe(user.id);
+  });
+});

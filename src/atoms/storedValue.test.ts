@@ -1,0 +1,41 @@
+import {z} from 'zod/mini';
+
+import {createMemoryStorage} from '@/testing/adapters';
+
+import {readStoredValue, writeStoredValue} from './storedValue';
+
+const storedNames = {
+  key: 'names',
+  version: 2,
+  schema: z.array(z.string()),
+  defaultValue: [],
+  migrations: {1: name => [name]},
+};
+
+describe('readStoredValue', () => {
+  it('returns what writeStoredValue wrote', () => {
+    const storage = createMemoryStorage();
+    writeStoredValue(storage, storedNames, ['Giulia']);
+
+    expect(readStoredValue(storage, storedNames)).toEqual(['Giulia']);
+  });
+
+  it('migrates an older version', () => {
+    const storage = createMemoryStorage();
+    storage.setItem('names', '{"version":1,"value":"Giulia"}');
+
+    expect(readStoredValue(storage, storedNames)).toEqual(['Giulia']);
+  });
+
+  it.each([
+    ['truncated JSON', '{"version":2,"val'],
+    ['no version', '["Giulia"]'],
+    ['a value of the wrong shape', '{"version":2,"value":[1]}'],
+    ['a newer version', '{"version":3,"value":["Giulia"]}'],
+  ])('returns the default for %s', (_, text) => {
+    const storage = createMemoryStorage();
+    storage.setItem('names', text);
+
+    expect(readStoredValue(storage, storedNames)).toEqual([]);
+  });
+});

@@ -1,0 +1,47 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  INITIAL_NEEDS,
+  needsProfileAtom,
+} from '@/features/suitability/needsProfile';
+import {renderScreen} from '@/testing/render';
+
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+it('pre-fills the door width from the mobility aid', async () => {
+  await renderScreen('MyNeeds');
+
+  await pressControl('radio', /^Power wheelchair/);
+
+  expect(screen.getByRole('radio', {name: /^80 cm/})).toBeChecked();
+});
+
+it('saves a visitor’s answers, including changes to pre-filled ones', async () => {
+  const {store} = await renderScreen('MyNeeds');
+  await pressControl('radio', /^Power wheelchair/);
+  await pressControl('radio', /^Any/);
+  await pressControl('switch', 'I need an accessible toilet');
+
+  await pressControl('button', 'Save');
+
+  expect(store.get(needsProfileAtom)).toEqual({
+    mobilityAid: 'powerWheelchair',
+    stepTolerance: 'none',
+    minDoorWidthCm: null,
+    needsToilet: true,
+    needsParking: false,
+  });
+});
+
+it('clears the profile after a confirmation', async () => {
+  const {store} = await renderScreen('MyNeeds', {
+    initializeStore: appStore => appStore.set(needsProfileAtom, INITIAL_NEEDS),
+  });
+  await pressControl('button', 'Clear my answers');
+
+  await pressControl('button', 'Clear answers');
+
+  expect(store.get(needsProfileAtom)).toBeNull();
+});
