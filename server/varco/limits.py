@@ -13,6 +13,7 @@ from varco.extensions import limiter
 
 REVIEW_LIMIT = "20 per 24 hours"
 REPORT_LIMIT = "10 per 24 hours"
+UPLOAD_LIMIT = "30 per minute"
 
 
 def get_member_key() -> str:
@@ -26,6 +27,11 @@ def consume_review_quota() -> None:
 
 def consume_report_quota() -> None:
     with limiter.limit(REPORT_LIMIT, key_func=get_member_key):
+        pass
+
+
+def consume_upload_quota() -> None:
+    with limiter.limit(UPLOAD_LIMIT, key_func=get_member_key):
         pass
 
 

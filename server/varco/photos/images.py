@@ -5,13 +5,14 @@ import io
 import threading
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 JPEG_QUALITY = 82
+ORIENTATION_TAG = ExifTags.Base.Orientation
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 # MAX_PIXEL_COUNT is stricter than Pillow's limit and is checked before decoding.
@@ -39,13 +40,6 @@ class TooManyPixelsError(Exception):
 
 def render_variants(file: IO[bytes]) -> dict[PhotoVariant, bytes]:
     """Return the JPEG bytes of each variant of the image in `file`."""
-    image = _decode_image(file)
-    return {variant: _encode_jpeg(image, edge) for variant, edge in MAX_EDGE_PIXELS.items()}
-
-
-def _decode_image(file: IO[bytes]) -> Image.Image:
-    """Return the image upright, opaque, without metadata, and at most at display size."""
-    display_edge = MAX_EDGE_PIXELS[PhotoVariant.DISPLAY]
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as source:
             if source.width * source.height > MAX_PIXEL_COUNT:
@@ -53,17 +47,29 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
                     f"image size {source.width}x{source.height} exceeds {MAX_PIXEL_COUNT} pixels"
                 )
             with _decode_semaphore:
-                source.draft("RGB", (display_edge, display_edge))
-                ImageOps.exif_transpose(source, in_place=True)
-                image = source.convert("RGBA")
-                image.thumbnail((display_edge, display_edge))
-    # Pillow's and libheif's decoders report corrupt data with all of these types.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+                image = _decode_pixels(source)
+            # Only this tag is copied, so malformed EXIF data elsewhere does no harm.
+            image.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG, 1)
+            ImageOps.exif_transpose(image, in_place=True)
+    except TooManyPixelsError:
+        raise
+    # The decoders report corrupt data with many exception types, IndexError among them.
+    except Exception as error:
         raise UnsupportedImageError(
             f"file is not a complete image in one of the formats {', '.join(ACCEPTED_FORMATS)}"
         ) from error
+    return {variant: _encode_jpeg(image, edge) for variant, edge in MAX_EDGE_PIXELS.items()}
 
-    # Only pixels are pasted, so EXIF, XMP and comments do not reach the new image.
+
+def _decode_pixels(source: Image.Image) -> Image.Image:
+    """Return the pixels of `source` on white, at most at display size, without its metadata."""
+    display_size = (MAX_EDGE_PIXELS[PhotoVariant.DISPLAY],) * 2
+    source.draft("RGB", display_size)
+    if source.mode == "I;16":
+        # convert() clips 16-bit values instead of scaling them.
+        source = source.point(lambda value: value / 256)
+    image = source.convert("RGBA")
+    image.thumbnail(display_size)
     background = Image.new("RGB", image.size, "white")
     background.paste(image, mask=image)
     return background

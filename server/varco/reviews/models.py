@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from varco.clock import get_current_time
 from varco.extensions import Base
+from varco.photos.models import Photo
 from varco.places.features import DETAILS, Answer, Feature
 from varco.places.models import DetailColumns, Place
 from varco.users.models import User
@@ -60,6 +61,12 @@ class Review(DetailColumns, Base):
 
     place: Mapped[Place] = relationship()
     author: Mapped[User] = relationship(lazy="selectin")
+    photos: Mapped[list[Photo]] = relationship(
+        primaryjoin="and_(Review.id == Photo.review_id, Photo.is_stored)",
+        order_by=Photo.created_at,
+        lazy="selectin",
+        viewonly=True,
+    )
 
     def get_answer(self, feature: Feature) -> Answer:
         answer: Answer = getattr(self, feature.column_name)

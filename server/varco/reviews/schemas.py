@@ -3,6 +3,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from varco.photos.schemas import PhotoSchema
 from varco.places.features import DETAILS, Answer, DoorWidthRange, EntranceSteps, RampType
 from varco.places.schemas import AccessDetailsSchema, PlaceResultSchema, ReviewedPlaceSchema
 from varco.reviews.models import ReviewStatus
@@ -78,6 +79,7 @@ class ReviewSchema(AccessDetailsSchema):
     status = EnumField(ReviewStatus)
     created_at = fields.DateTime()
     updated_at = fields.DateTime()
+    photos = fields.List(fields.Nested(PhotoSchema))
 
 
 class ReviewResultSchema(PlaceResultSchema):

@@ -1,0 +1,75 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, select, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column
+
+from varco.auth.models import AuthSession
+from varco.catalog.models import CatalogPlace
+from varco.extensions import Base
+from varco.places.models import Place
+from varco.users.models import User
+
+
+class NotificationType(StrEnum):
+    PLACE_UPDATE = "placeUpdate"
+    BADGE_AWARDED = "badgeAwarded"
+    REMINDER = "reminder"
+
+
+class DevicePlatform(StrEnum):
+    IOS = auto()
+    ANDROID = auto()
+
+
+class NotificationPrefs(Base):
+    """A member without a row has every preference on."""
+
+    __tablename__ = "notification_prefs"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    place_updates: Mapped[bool]
+    badge_awarded: Mapped[bool]
+    monthly_reminder: Mapped[bool]
+
+
+class DeviceToken(Base):
+    """The device of one session. Signing out deletes the session, and this row with it."""
+
+    __tablename__ = "device_token"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey(AuthSession.id, ondelete="CASCADE"), unique=True
+    )
+    token: Mapped[str]
+    platform: Mapped[DevicePlatform]
+    updated_at: Mapped[datetime]
+
+
+class Notification(Base):
+    __tablename__ = "notification"
+    __table_args__ = (
+        UniqueConstraint("deduplication_key", "user_id"),
+        Index("ix_notification_list", "user_id", "sent_at", "id"),
+        Index("ix_notification_pending", "sent_at", postgresql_where=text("pushed_at IS NULL")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    type: Mapped[NotificationType]
+    place_id: Mapped[UUID | None] = mapped_column(ForeignKey(Place.id, ondelete="CASCADE"))
+    body: Mapped[str]
+    # A member gets at most one notification per key. NULL sets no limit.
+    deduplication_key: Mapped[str | None]
+    # When the notification entered the member's list.
+    sent_at: Mapped[datetime]
+    # When the push gateway accepted it.
+    pushed_at: Mapped[datetime | None]
+    read_at: Mapped[datetime | None]
+
+    place_name: Mapped[str | None] = column_property(
+        select(CatalogPlace.name).where(CatalogPlace.id == place_id).scalar_subquery()
+    )

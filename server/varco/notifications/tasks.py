@@ -1,0 +1,72 @@
+import logging
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select
+
+from varco.adapters import get_adapters
+from varco.clock import get_current_time
+from varco.extensions import db
+from varco.jobs import enqueue_task
+from varco.notifications.gateway import PushError
+from varco.notifications.models import Notification
+from varco.notifications.schemas import NotificationSchema
+from varco.notifications.service import create_monthly_reminders
+from varco.places.schemas import PublicPlaceSchema
+from varco.places.service import get_place_card
+
+PUSH_BATCH_SIZE = 100
+
+logger = logging.getLogger(__name__)
+
+
+def enqueue_place_delivery(place_id: UUID) -> None:
+    """Call after a commit that changed the place or created notifications about it."""
+    enqueue_task(deliver_place_change, str(place_id))
+
+
+@shared_task
+def deliver_place_change(place_id: str) -> None:
+    """Broadcast the current state of the place, then push the pending notifications."""
+    payload = PublicPlaceSchema().dump(get_place_card(UUID(place_id)))
+    try:
+        get_adapters().push_gateway.broadcast_place(payload)
+    except PushError as error:
+        logger.info("Place change was not broadcast: %s", error)
+    _push_pending_notifications()
+
+
+@shared_task
+def push_pending_notifications() -> None:
+    """Push what an outage of Redis, a worker or the socket processes left pending."""
+    _push_pending_notifications()
+
+
+@shared_task
+def send_monthly_reminders() -> None:
+    create_monthly_reminders()
+    db.session.commit()
+    _push_pending_notifications()
+
+
+def _push_pending_notifications() -> None:
+    """Push each notification at least once. A crash before the commit repeats its batch."""
+    gateway = get_adapters().push_gateway
+    schema = NotificationSchema()
+    statement = (
+        select(Notification)
+        .where(Notification.pushed_at.is_(None))
+        .order_by(Notification.sent_at)
+        .limit(PUSH_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    try:
+        while notifications := db.session.scalars(statement).all():
+            for notification in notifications:
+                if notification.read_at is None:
+                    gateway.send(notification.user_id, schema.dump(notification))
+                notification.pushed_at = get_current_time()
+            db.session.commit()
+    except PushError as error:
+        db.session.commit()
+        logger.info("Notifications remain pending: %s", error)
