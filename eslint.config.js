@@ -121,6 +121,10 @@ module.exports = [
   ),
   {files: ['jest/**'], languageOptions: {globals: {jest: 'readonly'}}},
   {
+    files: ['**/*.config.js'],
+    languageOptions: {globals: {__filename: 'readonly'}},
+  },
+  {
     files: TEST_FILES,
     rules: {
       'jest/expect-expect': [
