@@ -43,7 +43,7 @@ def _create_place_tables() -> None:
         sa.Column("id", sa.Uuid, sa.ForeignKey("catalog_place.id"), primary_key=True),
         sa.Column("review_count", sa.Integer, nullable=False),
         sa.Column("score_sum", sa.Integer, nullable=False),
-        sa.Column("avg_score", sa.Double),
+        sa.Column("avg_score", sa.Double, nullable=False),
         sa.Column("has_badge", sa.Boolean, nullable=False),
         sa.Column("badge_since", sa.DateTime(timezone=True)),
         sa.Column("updated_at", sa.DateTime(timezone=True)),

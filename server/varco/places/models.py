@@ -56,7 +56,7 @@ class Place(DetailColumns, Base):
     id: Mapped[UUID] = mapped_column(ForeignKey(CatalogPlace.id), primary_key=True)
     review_count: Mapped[int]
     score_sum: Mapped[int]
-    avg_score: Mapped[float | None]
+    avg_score: Mapped[float]
     has_badge: Mapped[bool]
     badge_since: Mapped[datetime | None]
     updated_at: Mapped[datetime | None]

@@ -66,7 +66,7 @@ class PlaceSummarySchema(NamedPlaceSchema):
     lat = fields.Float()
     lng = fields.Float()
     review_count = fields.Integer()
-    avg_score = fields.Float(allow_none=True, metadata={"description": "Null without reviews."})
+    avg_score = fields.Float(metadata={"description": "0 without reviews."})
     has_badge = fields.Boolean()
     level = fields.String(allow_none=True, metadata={"description": "OpenStreetMap's `level`."})
     toilet_access = EnumField(ToiletAccess, allow_none=True)

@@ -37,6 +37,7 @@ def build_unreviewed_place(catalog_place: CatalogPlace) -> Place:
         catalog_place=catalog_place,
         review_count=0,
         score_sum=0,
+        avg_score=0.0,
         has_badge=False,
         feature_summaries={
             feature: FeatureSummary(feature=feature, yes_count=0, no_count=0, reported_no_count=0)
