@@ -7,6 +7,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
 from typing import TypeVar
 
+from sqlalchemy import text
+
 from varco.extensions import db
 
 BATCH_SIZE = 20_000
@@ -25,7 +27,9 @@ def format_array(values: Sequence[str]) -> str:
     return "{" + json.dumps(values, ensure_ascii=False)[1:-1] + "}" if values else "{}"
 
 
-def copy_rows(table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]) -> int:
+def copy_rows(
+    table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]
+) -> int:
     """COPY `rows` in batches and return their count. None and "" are both stored as NULL."""
     statement = f"COPY {table_name} ({', '.join(column_names)}) FROM STDIN (FORMAT csv)"
     cursor = db.session.connection().connection.cursor()
@@ -37,3 +41,8 @@ def copy_rows(table_name: str, column_names: Sequence[str], rows: Iterable[Seque
         cursor.copy_expert(statement, buffer)
         row_count += len(batch)
     return row_count
+
+
+def execute_sql(sql: str, **parameters: object) -> int:
+    """Execute one or more statements and return the row count of the last."""
+    return db.session.connection().execute(text(sql), parameters).rowcount

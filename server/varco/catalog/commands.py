@@ -1,3 +1,49 @@
+from collections.abc import Iterable
+from pathlib import Path
+
+import click
 from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError
+from tqdm import tqdm
+
+from varco.catalog.errors import CatalogImportError
+from varco.catalog.osm_reader import OsmObject
+from varco.catalog.service import ImportCounts, ImportProgress, import_catalog
 
 cli = AppGroup("catalog", help="Manage the OpenStreetMap catalog.")
+
+
+class TerminalProgress(ImportProgress):
+    """Writes to standard error. The object counter appears only on a terminal."""
+
+    def track_objects(self, objects: Iterable[OsmObject]) -> Iterable[OsmObject]:
+        return tqdm(objects, "Reading", unit=" objects", unit_scale=True, leave=False, disable=None)
+
+    def start_step(self, description: str) -> None:
+        click.echo(f"{description}...", err=True)
+
+
+@cli.command("import")
+@click.argument("file", type=click.Path(path_type=Path, readable=False))
+@click.option("--region", help="The region to replace. Default: the file's base name.")
+def import_extract(file: Path, region: str | None) -> None:
+    """Import FILE, an OpenStreetMap extract (.osm.pbf, .osm, .osm.gz or .osm.bz2)."""
+    try:
+        counts = import_catalog(file, region, TerminalProgress())
+    except (CatalogImportError, OSError) as error:
+        raise click.ClickException(str(error)) from error
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise click.ClickException(f"The database at DATABASE_URL failed: {reason}") from error
+    click.echo(format_counts(counts))
+
+
+def format_counts(counts: ImportCounts) -> str:
+    addresses, changes = counts.addresses, counts.changes
+    return (
+        f"Imported region {counts.region_name}: {counts.place_count:,} places, "
+        f"{addresses.street_count:,} streets, {addresses.house_number_count:,} house numbers, "
+        f"{addresses.town_count:,} towns, {addresses.named_object_count:,} other named objects\n"
+        f"Places: {changes.added_count:,} added, {changes.updated_count:,} updated, "
+        f"{changes.deleted_count:,} deleted, {changes.unlisted_count:,} kept for their reviews"
+    )

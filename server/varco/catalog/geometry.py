@@ -3,12 +3,14 @@
 import math
 from typing import Any
 
+import shapely
 from sqlalchemy.types import UserDefinedType
 
 from varco.coordinates import Coordinates
 
 EARTH_RADIUS_M = 6_371_008.8
 METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
+EQUATOR_LENGTH_M = 360 * METRES_PER_DEGREE
 MAX_MERCATOR_LAT = 85.05
 
 # SQL equivalent of `project_to_mercator`, for generated columns.
@@ -45,3 +47,14 @@ def compute_distance_m(origin: Coordinates, destination: Coordinates) -> float:
         * math.sin(math.radians(destination.lng - origin.lng) / 2) ** 2
     )
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(haversine, 1)))
+
+
+def format_mercator_points(geometry: shapely.Geometry) -> str:
+    """Return the vertices as `(x,y),(x,y)` in Mercator metres, for a PostgreSQL path or polygon.
+
+    PostgreSQL compares those types with a tolerance of 1e-6, which is 40 m of the unit square.
+    """
+    points = (
+        project_to_mercator(lat, lng) for lng, lat in shapely.get_coordinates(geometry).tolist()
+    )
+    return ",".join(f"({int(x * EQUATOR_LENGTH_M)},{int(y * EQUATOR_LENGTH_M)})" for x, y in points)

@@ -72,7 +72,9 @@ class CatalogPlace(Base):
     subcategory: Mapped[Subcategory]
     lat: Mapped[float]
     lng: Mapped[float]
-    mercator: Mapped[str] = mapped_column(Point, Computed(MERCATOR_SQL, persisted=True), deferred=True)
+    mercator: Mapped[str] = mapped_column(
+        Point, Computed(MERCATOR_SQL, persisted=True), deferred=True
+    )
     # "STREET NUMBER, TOWN" when exact, "STREET, TOWN" when near, "TOWN" or "" otherwise.
     address: Mapped[str]
     address_kind: Mapped[AddressKind]

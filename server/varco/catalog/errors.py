@@ -1,0 +1,2 @@
+class CatalogImportError(Exception):
+    """An extract that cannot be imported. The message is one line for the operator."""

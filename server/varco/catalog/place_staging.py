@@ -1,0 +1,117 @@
+"""Builds `staged_place`: a region's places, without duplicates and each with an address."""
+
+from varco.catalog.bulk import copy_rows, execute_sql, format_array
+from varco.catalog.geometry import EQUATOR_LENGTH_M, MERCATOR_SQL
+from varco.catalog.models import derive_place_id
+from varco.catalog.records import Extract, PlaceColumns, PlaceRecord
+
+MAX_DUPLICATE_DISTANCE_M = 50
+MAX_NEAR_STREET_DISTANCE_M = 150
+
+PARSED_COLUMNS = (
+    "id",
+    "provider_place_id",
+    "name",
+    "alternative_names",
+    "lat",
+    "lng",
+    "town_name",
+    "street_address",
+    "hull",
+    *PlaceColumns._fields,
+)
+
+# The remaining object of a duplicate pair takes the values that only the other one has.
+INHERITED_COLUMNS = (
+    "street_address",
+    *(name for name in PlaceColumns._fields if name not in ("category", "subcategory")),
+)
+
+# `position` and `hull` are in Mercator metres; `scale` is Mercator metres per metre.
+CREATE_PARSED_PLACES_SQL = f"""
+CREATE TEMPORARY TABLE parsed_place (
+    id uuid, provider_place_id text, name text, alternative_names text[], lat float, lng float,
+    town_name text, street_address text, hull polygon, category text, subcategory text, phone text,
+    website text, opening_hours text, level text, toilet_access text, has_toilet_fee boolean,
+    osm_wheelchair text, osm_toilets_wheelchair text, osm_date date,
+    position point GENERATED ALWAYS AS ({MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)) STORED,
+    scale float GENERATED ALWAYS AS (1 / cos(radians(lat))) STORED
+) ON COMMIT DROP
+"""
+
+INDEX_STAGING_TABLES_SQL = """
+CREATE INDEX ON parsed_place USING gist (position);
+CREATE INDEX ON staged_segment USING gist (envelope);
+ANALYZE parsed_place (id, name), staged_segment (street_name);
+"""
+
+# Pairs each area with the nearest node of the same name and category. The node remains, unless only
+# the area has reviews. When both have reviews, both remain, so that no review is hidden.
+REMOVE_DUPLICATES_SQL = f"""
+WITH pair AS (
+    SELECT node.id AS node_id, area.id AS area_id,
+           node.id IN (SELECT id FROM place) AS is_node_reviewed,
+           area.id IN (SELECT id FROM place) AS is_area_reviewed
+    FROM parsed_place AS area, LATERAL (
+        SELECT id FROM parsed_place AS node
+        WHERE node.position <@ box(
+                  (box(area.hull))[0] + point(1, 1) * point(:distance_m * area.scale, 0),
+                  (box(area.hull))[1] - point(1, 1) * point(:distance_m * area.scale, 0))
+          AND node.hull IS NULL AND node.category = area.category
+          AND lower(translate(node.name, '’', ''''))
+              IS NOT DISTINCT FROM lower(translate(area.name, '’', ''''))
+          AND node.position <-> area.hull <= :distance_m * area.scale
+        ORDER BY node.position <-> area.hull, id LIMIT 1
+    ) AS node
+    WHERE area.hull IS NOT NULL
+), removed AS (
+    DELETE FROM parsed_place USING pair
+    WHERE id = CASE WHEN NOT is_area_reviewed THEN area_id WHEN NOT is_node_reviewed THEN node_id END
+    RETURNING parsed_place.*, CASE WHEN id = area_id THEN node_id ELSE area_id END AS remaining_id
+)
+UPDATE parsed_place AS remaining
+SET {", ".join(f"{name} = coalesce(remaining.{name}, removed.{name})" for name in INHERITED_COLUMNS)}
+FROM removed WHERE remaining.id = removed.remaining_id
+"""
+
+CREATE_STAGED_PLACES_SQL = """
+CREATE TEMPORARY TABLE staged_place ON COMMIT DROP AS
+SELECT parsed_place.*,
+       concat_ws(', ', coalesce(street_address, street_name), town_name) AS address,
+       CASE WHEN street_address IS NOT NULL THEN 'exact'
+            WHEN street_name IS NOT NULL THEN 'near' ELSE 'town' END AS address_kind
+FROM (SELECT DISTINCT ON (id) * FROM parsed_place) AS parsed_place LEFT JOIN LATERAL (
+    SELECT street_name FROM staged_segment
+    WHERE street_address IS NULL AND envelope && box(
+              position + point(1, 1) * point(:distance_m * scale, 0),
+              position - point(1, 1) * point(:distance_m * scale, 0))
+      AND position <-> line <= :distance_m * scale
+    ORDER BY position <-> line, street_name LIMIT 1
+) AS nearest ON true
+"""
+
+
+def stage_places(extract: Extract) -> int:
+    """Return the number of places. `load_addresses` has run in this transaction."""
+
+    def build_row(place: PlaceRecord) -> tuple[object, ...]:
+        lat, lng, city_tag, name, alternative_names = place.record
+        town = extract.town_locator.find_town(lat, lng, city_tag)
+        return (
+            derive_place_id(place.provider_id),
+            place.provider_id,
+            name,
+            format_array(alternative_names),
+            lat,
+            lng,
+            town and town.name,
+            place.street_address,
+            place.mercator_points and f"({place.mercator_points})",
+            *place.columns,
+        )
+
+    execute_sql(CREATE_PARSED_PLACES_SQL)
+    copy_rows("parsed_place", PARSED_COLUMNS, map(build_row, extract.places))
+    execute_sql(INDEX_STAGING_TABLES_SQL)
+    execute_sql(REMOVE_DUPLICATES_SQL, distance_m=MAX_DUPLICATE_DISTANCE_M)
+    return execute_sql(CREATE_STAGED_PLACES_SQL, distance_m=MAX_NEAR_STREET_DISTANCE_M)

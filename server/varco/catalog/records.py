@@ -1,0 +1,199 @@
+"""Turns OpenStreetMap objects into catalog records, which wait on disk until towns are known."""
+
+import pickle
+from collections.abc import Iterable, Iterator
+from datetime import date
+from pathlib import Path
+from typing import Generic, NamedTuple, TypeVar
+
+import shapely
+
+from varco.catalog import tags as tag_values
+from varco.catalog.bulk import BATCH_SIZE
+from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Subcategory, classify_tags
+from varco.catalog.geometry import format_mercator_points
+from varco.catalog.osm_reader import OsmObject, Tags, is_municipality
+from varco.catalog.tags import get_first_value, get_keyword, get_text
+from varco.catalog.towns import TOWN_KINDS, Town, TownLocator
+
+STREET_TYPES = frozenset(
+    ["motorway", "trunk", "primary", "secondary", "tertiary", "unclassified", "residential", "living_street", "pedestrian", "service", "road", "track", "footway", "path", "cycleway", "steps"]
+)
+# A named object needs one of these keys, and none of the excluded ones.
+NAMED_OBJECT_KEYS = frozenset(
+    ["amenity", "building", "craft", "historic", "landuse", "leisure", "man_made", "natural", "office", "place", "tourism"]
+)
+EXCLUDED_OBJECT_KEYS = frozenset(
+    ["highway", "information", "power", "public_transport", "railway", "route", "waterway"]
+)
+
+RecordT = TypeVar("RecordT")
+
+
+class PlaceColumns(NamedTuple):
+    """The `catalog_place` columns that come from an object's own tags."""
+
+    category: str
+    subcategory: str
+    phone: str | None
+    website: str | None
+    opening_hours: str | None
+    level: str | None
+    toilet_access: str | None
+    has_toilet_fee: bool | None
+    osm_wheelchair: str | None
+    osm_toilets_wheelchair: str | None
+    osm_date: date | None
+
+
+class Record(NamedTuple):
+    """A place, street segment, address or named object. An address is named by its street."""
+
+    lat: float
+    lng: float
+    city_tag: str | None
+    name: str | None
+    alternative_names: list[str]
+
+
+class AddressRecord(NamedTuple):
+    record: Record
+    numbers: list[str]
+    is_on_named_object: bool
+
+
+class SegmentRecord(NamedTuple):
+    record: Record
+    length: float
+    mercator_points: str
+
+
+class PlaceRecord(NamedTuple):
+    record: Record
+    provider_id: str
+    street_address: str | None
+    # The convex hull of a way or relation.
+    mercator_points: str | None
+    columns: PlaceColumns
+
+
+class Spool(Generic[RecordT]):
+    """An append-only sequence that keeps at most one batch in memory."""
+
+    def __init__(self, path: Path) -> None:
+        self._path = path
+        self._batch: list[RecordT] = []
+        self._stored_batch_count = 0
+        path.touch()
+
+    def __len__(self) -> int:
+        return self._stored_batch_count * BATCH_SIZE + len(self._batch)
+
+    def append(self, record: RecordT) -> None:
+        self._batch.append(record)
+        if len(self._batch) == BATCH_SIZE:
+            with self._path.open("ab") as file:
+                pickle.dump(self._batch, file)
+            self._batch = []
+            self._stored_batch_count += 1
+
+    def __iter__(self) -> Iterator[RecordT]:
+        with self._path.open("rb") as file:
+            for _ in range(self._stored_batch_count):
+                yield from pickle.load(file)
+        yield from self._batch
+
+
+class Extract:
+    """Everything that the catalog takes from one file."""
+
+    def __init__(self, objects: Iterable[OsmObject], temporary_directory: Path) -> None:
+        self.town_locator = TownLocator()
+        self.places = Spool[PlaceRecord](temporary_directory / "places")
+        self.segments = Spool[SegmentRecord](temporary_directory / "segments")
+        self.addresses = Spool[AddressRecord](temporary_directory / "addresses")
+        self.named_objects = Spool[Record](temporary_directory / "named_objects")
+        for osm_object in objects:
+            self._add_object(osm_object)
+        self.town_locator.build_indexes()
+
+    def is_empty(self) -> bool:
+        spools = (self.places, self.segments, self.addresses, self.named_objects)
+        return not any(spools) and not self.town_locator.towns
+
+    def _add_object(self, osm_object: OsmObject) -> None:
+        tags, lat, lng = osm_object.tags, osm_object.lat, osm_object.lng
+        city_tag = get_text(tags, "addr:city")
+        if city_tag:
+            self.town_locator.add_city_tag(city_tag, lat, lng)
+        street_name = get_text(tags, *tag_values.STREET_KEYS)
+        numbers = tag_values.parse_house_numbers(tags)
+        if numbers and (street_name or city_tag):
+            names = tag_values.list_alternative_names(
+                tags, street_name, tag_values.STREET_NAME_KEY_PATTERN
+            )
+            record = Record(lat, lng, city_tag, street_name or city_tag, names)
+            self.addresses.append(AddressRecord(record, numbers, "name" in tags))
+
+        name = get_text(tags, "name", "brand")
+        if name is None and tags.get("amenity") != "toilets":
+            return
+        names = tag_values.list_alternative_names(
+            tags, name, tag_values.ALTERNATIVE_NAME_KEY_PATTERN
+        )
+        record = Record(lat, lng, city_tag, name, names)
+        if subcategory := classify_tags(tags):
+            street_address = street_name and f"{street_name} {', '.join(numbers)}".strip()
+            self.places.append(_build_place(osm_object, record, subcategory, street_address))
+        if name and "name" in tags:
+            self._add_geography(osm_object, record, name, is_place=subcategory is not None)
+
+    def _add_geography(
+        self, osm_object: OsmObject, record: Record, name: str, is_place: bool
+    ) -> None:
+        tags, geometry = osm_object.tags, osm_object.geometry
+        if tags.get("place") in TOWN_KINDS or is_municipality(tags):
+            town = Town(
+                name,
+                record.alternative_names,
+                tags["place"] if tags.get("place") in TOWN_KINDS else "town",
+                tag_values.parse_population(tags),
+                record.lat,
+                record.lng,
+            )
+            self.town_locator.add_town(town, geometry if is_municipality(tags) else None)
+        elif tags.get("place") == "square" or (geometry and tags.get("highway") in STREET_TYPES):
+            shape = geometry or shapely.Point(record.lng, record.lat)
+            self.segments.append(SegmentRecord(record, shape.length, format_mercator_points(shape)))
+        elif not is_place and _is_named_object(tags):
+            self.named_objects.append(record)
+
+
+def _is_named_object(tags: Tags) -> bool:
+    return (
+        not NAMED_OBJECT_KEYS.isdisjoint(tags)
+        and EXCLUDED_OBJECT_KEYS.isdisjoint(tags)
+        and tags.get("amenity") != "toilets"
+    )
+
+
+def _build_place(
+    osm_object: OsmObject, record: Record, subcategory: Subcategory, street_address: str | None
+) -> PlaceRecord:
+    tags, geometry = osm_object.tags, osm_object.geometry
+    is_public_toilet = subcategory is Subcategory.PUBLIC_TOILET
+    columns = PlaceColumns(
+        category=CATEGORY_BY_SUBCATEGORY[subcategory],
+        subcategory=subcategory,
+        phone=get_first_value(tags, "phone", "contact:phone", "contact:mobile", "mobile"),
+        website=tag_values.parse_website(tags),
+        opening_hours=get_text(tags, "opening_hours"),
+        level=get_text(tags, "level"),
+        toilet_access=tag_values.parse_toilet_access(tags, is_public_toilet),
+        has_toilet_fee=tag_values.parse_toilet_fee(tags, is_public_toilet),
+        osm_wheelchair=get_keyword(tags, "wheelchair"),
+        osm_toilets_wheelchair=get_keyword(tags, "toilets:wheelchair"),
+        osm_date=tag_values.parse_check_date(tags) or osm_object.edit_date,
+    )
+    hull = format_mercator_points(geometry.convex_hull) if geometry else None
+    return PlaceRecord(record, osm_object.provider_id, street_address, hull, columns)

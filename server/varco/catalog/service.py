@@ -1,0 +1,124 @@
+"""Imports an OpenStreetMap extract as one region of the catalog."""
+
+from collections.abc import Callable, Iterable
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import NamedTuple
+
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import insert
+
+from varco.catalog.address_loader import AddressCounts, load_addresses
+from varco.catalog.bulk import execute_sql
+from varco.catalog.errors import CatalogImportError
+from varco.catalog.models import CatalogRegion
+from varco.catalog.osm_reader import OsmObject, OsmReader
+from varco.catalog.place_merge import PlaceChanges, merge_places
+from varco.catalog.place_staging import stage_places
+from varco.catalog.records import Extract
+from varco.extensions import db
+from varco.search.indexing import index_region_addresses
+from varco.transactions import commit_transaction
+
+FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
+
+# The table lock queues imports behind each other; nothing else writes to catalog_region.
+BEGIN_IMPORT_SQL = """
+LOCK TABLE catalog_region IN EXCLUSIVE MODE;
+SET LOCAL work_mem = '64MB';
+SET LOCAL jit = off;
+"""
+
+ANALYZE_SQL = """
+ANALYZE catalog_place, catalog_town, catalog_street, catalog_house_number, catalog_named_object,
+        map_cell
+"""
+
+
+class ImportCounts(NamedTuple):
+    region_name: str
+    place_count: int
+    addresses: AddressCounts
+    changes: PlaceChanges
+
+
+class ImportProgress:
+    """Receives the progress of an import, and ignores it."""
+
+    def track_objects(self, objects: Iterable[OsmObject]) -> Iterable[OsmObject]:
+        return objects
+
+    def start_step(self, description: str) -> None:
+        pass
+
+
+def import_catalog(
+    path: Path, region_name: str | None = None, progress: ImportProgress | None = None
+) -> ImportCounts:
+    """Replace the region with the file's content in one transaction, and commit.
+
+    `region_name` defaults to the file's base name. Raises CatalogImportError for a bad file.
+    """
+    progress = progress or ImportProgress()
+    _validate_file(path)
+    region_name = derive_region_name(path) if region_name is None else region_name.strip()
+    if not region_name:
+        raise CatalogImportError("The region name must not be blank")
+    with TemporaryDirectory(prefix="varco-import-") as directory_name:
+        directory = Path(directory_name)
+        objects = OsmReader(path.absolute(), directory).read_objects()
+        extract = Extract(progress.track_objects(objects), directory)
+        if extract.is_empty():
+            raise CatalogImportError(f"{path} contains no places, streets, addresses or towns")
+        try:
+            counts = _load_region(extract, region_name, progress.start_step)
+            commit_transaction()
+        except BaseException:
+            db.session.rollback()
+            raise
+    db.session.expire_all()
+    return counts
+
+
+def derive_region_name(path: Path) -> str:
+    """Return `italy-latest` for `italy-latest.osm.pbf`."""
+    while path.suffix in FILE_SUFFIXES:
+        path = path.with_suffix("")
+    return path.name
+
+
+def _validate_file(path: Path) -> None:
+    if not path.exists():
+        raise CatalogImportError(f"{path} does not exist")
+    if not path.is_file():
+        raise CatalogImportError(f"{path} is not a regular file")
+    if path.stat().st_size == 0:
+        raise CatalogImportError(f"{path} is empty")
+
+
+def _load_region(
+    extract: Extract, region_name: str, start_step: Callable[[str], None]
+) -> ImportCounts:
+    start_step("Loading towns, streets and house numbers")
+    execute_sql(BEGIN_IMPORT_SQL)
+    region_id = _upsert_region(region_name)
+    address_counts = load_addresses(extract, region_id)
+    start_step("Indexing addresses")
+    index_region_addresses(region_id)
+    start_step("Preparing places")
+    place_count = stage_places(extract)
+    # Last, because it locks the places that change, and their review writes wait for the commit.
+    start_step("Merging and indexing places")
+    changes = merge_places(region_id)
+    execute_sql(ANALYZE_SQL)
+    return ImportCounts(region_name, place_count, address_counts, changes)
+
+
+def _upsert_region(name: str) -> int:
+    statement = (
+        insert(CatalogRegion)
+        .values(name=name, imported_at=func.now())
+        .on_conflict_do_update(index_elements=["name"], set_={"imported_at": func.now()})
+        .returning(CatalogRegion.id)
+    )
+    return db.session.execute(statement).scalar_one()
