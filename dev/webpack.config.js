@@ -33,14 +33,25 @@ const babelLoader = {
   },
 };
 
-module.exports = {
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8080);
+const API_PORT = Number(process.env.API_PORT ?? 8000);
+
+// `--env e2e` builds once, without source maps or the reload client, so that pages load quickly.
+module.exports = ({e2e: isE2e = false}) => ({
   mode: 'development',
   context: rootDirectory,
   entry: './dev/preview/index.tsx',
   output: {path: path.join(rootDirectory, 'build/preview'), publicPath: '/'},
-  devtool: 'eval-cheap-module-source-map',
-  cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
+  devtool: isE2e ? false : 'cheap-module-source-map',
+  watchOptions: {ignored: isE2e ? /./ : /node_modules/},
+  cache: {
+    type: 'filesystem',
+    name: isE2e ? 'e2e' : 'preview',
+    idleTimeoutForInitialStore: 0,
+    buildDependencies: {config: [__filename]},
+  },
   stats: 'errors-warnings',
+  infrastructureLogging: {level: 'warn'},
   // react-native-svg requires this module only with react-native-web older than 0.21.4.
   ignoreWarnings: [/@react-native\/assets-registry/],
   resolve: {
@@ -92,9 +103,17 @@ module.exports = {
   ],
   devServer: {
     host: '127.0.0.1',
-    port: Number(process.env.PREVIEW_PORT ?? 8080),
-    historyApiFallback: true,
+    port: PREVIEW_PORT,
     static: false,
-    client: {logging: 'warn'},
+    compress: false,
+    hot: false,
+    client: !isE2e && {
+      logging: 'warn',
+      overlay: {errors: true, warnings: false, runtimeErrors: false},
+    },
+    liveReload: !isE2e,
+    // Whatever webpack does not serve goes to the API, so the preview has a single origin.
+    proxy: [{context: () => true, target: `http://127.0.0.1:${API_PORT}`}],
+    onListening: () => console.log(`Preview: http://127.0.0.1:${PREVIEW_PORT}`),
   },
-};
+});

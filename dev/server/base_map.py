@@ -61,9 +61,7 @@ class FeatureProperties:
     name: str
 
 
-def classify_object(
-    osm_object: Node | Way | Area, kinds: KindTable
-) -> FeatureProperties | None:
+def classify_object(osm_object: Node | Way | Area, kinds: KindTable) -> FeatureProperties | None:
     for tag in osm_object.tags:
         if match := kinds.get((tag.k, tag.v)) or kinds.get((tag.k, "*")):
             kind, min_zoom = match

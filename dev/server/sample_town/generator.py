@@ -6,14 +6,17 @@ from random import Random
 import shapely
 from shapely import Point, Polygon
 
+from dev.server.osm_document import OsmDocument
+
 from . import plan
 from .buildings import Address, build_detached_houses, build_terraced_houses, number_doors
-from .osm_document import OsmDocument
 from .places import SamplePlace, build_address_tags, build_landmarks, build_random_places
 from .plan import Settlement, Street
 from .streets import build_street_layout, find_block, is_in_core, list_polygons
 
 SEED = 7
+# Far above the ids in use, so that a sample place never shares its id with a real one.
+FIRST_ID = 900_000_000_000
 
 
 def add_street(document: OsmDocument, street: Street) -> None:
@@ -32,8 +35,7 @@ def add_landscape(document: OsmDocument) -> None:
     document.add_line(plan.RIVER, {"waterway": "river", "name": plan.RIVER_NAME})
     document.add_area(plan.RIVER_AREA, {"natural": "water", "water": "river"})
     document.add_area(plan.LAKE, {"natural": "water", "name": plan.LAKE_NAME})
-    for track_offset in (-3, 3):
-        document.add_line(shapely.offset_curve(plan.RAILWAY, track_offset), {"railway": "rail"})
+    document.add_line(plan.RAILWAY, {"railway": "rail"})
     for wood in plan.WOODS:
         document.add_area(wood, {"natural": "wood"})
     for road in plan.COUNTRY_ROADS:
@@ -86,7 +88,7 @@ def add_settlement(document: OsmDocument, settlement: Settlement, random: Random
 
 def write_sample_town(path: Path) -> None:
     random = Random(SEED)
-    document = OsmDocument()
+    document = OsmDocument(plan.ORIGIN_LAT, plan.ORIGIN_LNG, FIRST_ID)
     add_landscape(document)
     places: list[SamplePlace] = []
     for settlement in plan.SETTLEMENTS:

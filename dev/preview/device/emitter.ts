@@ -1,0 +1,19 @@
+import type {Subscribe} from '@/adapters/subscription';
+
+export interface Emitter<Value> {
+  subscribe: Subscribe<Value>;
+  emit: (value: Value) => void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => listeners.forEach(listener => listener(value)),
+  };
+}

@@ -1,0 +1,54 @@
+import {test as base, expect} from '@playwright/test';
+
+import {Backend} from './backend';
+import {Phone} from './phone';
+
+/** Console messages that do not come from our code. */
+const FOREIGN_MESSAGES = [
+  // Chromium reports each error status, and its software WebGL.
+  /^Failed to load resource/,
+  /GL Driver Message|software WebGL/,
+  // react-native-root-toast asks for the native animation driver.
+  /`useNativeDriver` is not supported/,
+];
+
+interface Fixtures {
+  languageCode: string;
+  backend: Backend;
+  phone: Phone;
+  consoleCheck: void;
+}
+
+export const test = base.extend<Fixtures>({
+  languageCode: ['en', {option: true}],
+
+  backend: ({request}, provide) => provide(new Backend(request)),
+
+  // Banners repeat the app's texts, which would make locators ambiguous.
+  phone: ({page, languageCode}, provide) =>
+    provide(new Phone(page, {languageCode, areBannersVisible: false})),
+
+  consoleCheck: [
+    async ({page}, runTest) => {
+      const problems: string[] = [];
+      page.on('pageerror', error =>
+        problems.push(error.stack ?? error.message),
+      );
+      page.on('console', message => {
+        const isProblem = ['warning', 'error'].includes(message.type());
+        const text = message.text();
+        if (
+          isProblem &&
+          !FOREIGN_MESSAGES.some(pattern => pattern.test(text))
+        ) {
+          problems.push(text);
+        }
+      });
+      await runTest();
+      expect(problems, 'console warnings and errors').toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+export {expect};
