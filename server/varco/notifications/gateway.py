@@ -5,7 +5,7 @@ from typing import Any, Protocol
 from uuid import UUID
 
 from redis import Redis, RedisError
-from socketio import PubSubManager
+from socketio import PubSubManager  # type: ignore[import-untyped]
 
 from varco.settings import REDIS_TIMEOUT_SECONDS, Settings
 
@@ -41,7 +41,7 @@ class SocketIoPushGateway:
         self._publisher.emit(PLACE_CHANGED_EVENT, payload)
 
 
-class _RedisPublisher(PubSubManager):
+class _RedisPublisher(PubSubManager):  # type: ignore[misc]
     """A write-only Socket.IO backend that raises where RedisManager drops the event."""
 
     def __init__(self, redis_url: str) -> None:

@@ -1,10 +1,12 @@
 """The Socket.IO server. It authenticates members, relays events to them and handles none."""
 
 import logging
+from typing import Any
 from uuid import UUID
 
 from flask import Flask, request
-from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError  # type: ignore[import-untyped]
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -29,7 +31,8 @@ class SocketServer:
     def __init__(self, app: Flask) -> None:
         self._app = app
         self._session_ids_by_sid: dict[str, UUID] = {}
-        self._socketio = SocketIO(
+        # The type stubs lack the transports option and the server attribute.
+        self._socketio: Any = SocketIO(  # type: ignore[call-arg]
             app,
             async_mode="gevent",
             message_queue=app.config["REDIS_URL"],

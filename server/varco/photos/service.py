@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from werkzeug import Response
 
 from varco.adapters import get_adapters
+from varco.clock import get_current_time
 from varco.errors import (
     ApiError,
     ConflictError,
@@ -134,13 +135,14 @@ def _reserve_photo(user: User, review_id: UUID, photo_id: UUID, label: PhotoLabe
     """Insert the row of a new upload, or return the row of an earlier attempt."""
     _lock_editable_review(user, review_id)
     _check_photo_count(review_id, photo_id)
+    # A repeated attempt gets the full time before the clean-up task abandons it.
+    renewed_time = case((Photo.is_stored, Photo.created_at), else_=get_current_time())
     photo = db.session.scalar(
         insert(Photo)
         .values(id=photo_id, review_id=review_id, label=label)
         .on_conflict_do_update(
             index_elements=[Photo.id],
-            # A repeated attempt gets the full time before the clean-up task abandons it.
-            set_={"created_at": case((Photo.is_stored, Photo.created_at), else_=func.now())},
+            set_={"label": label, "created_at": renewed_time},
             where=Photo.review_id == review_id,
         )
         .returning(Photo)
