@@ -1,10 +1,16 @@
 from flask_smorest.fields import Upload
-from marshmallow import fields
+from marshmallow import ValidationError, fields
+from werkzeug.datastructures import FileStorage
 
 from varco.photos.images import PhotoVariant
 from varco.photos.models import PhotoLabel
 from varco.photos.urls import build_photo_url
 from varco.schemas import EnumField, RequestSchema, ResponseSchema
+
+
+def validate_file_part(part: object) -> None:
+    if not isinstance(part, FileStorage):
+        raise ValidationError("Must be a multipart file part with a filename.")
 
 
 class PhotoSchema(ResponseSchema):
@@ -24,7 +30,11 @@ class PhotoUploadSchema(RequestSchema):
         metadata={"description": "Chosen by the client, so that a retry adds no duplicate."},
     )
     label = EnumField(PhotoLabel, required=True)
-    file = Upload(required=True, metadata={"description": "JPEG, PNG, WebP or HEIC."})
+    file = Upload(
+        required=True,
+        validate=validate_file_part,
+        metadata={"description": "JPEG, PNG, WebP or HEIC."},
+    )
 
 
 class PhotoQuerySchema(RequestSchema):
