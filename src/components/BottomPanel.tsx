@@ -9,14 +9,15 @@ import {
   use,
   useEffect,
   useMemo,
+  useRef,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
-import {useFocusOnMount} from '@/hooks/useFocusOnMount';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
 import {RADII, SHADOWS} from '@/theme/tokens';
+import {moveFocus} from '@/utils/focus';
 
 /** The strip of map that stays visible above a panel at peek height. */
 const MIN_MAP_HEIGHT = 72;
@@ -61,7 +62,8 @@ export function BottomPanel({
   onClose,
   children,
 }: BottomPanelProps) {
-  const panelRef = useFocusOnMount();
+  const panelRef = useRef<ViewInstance>(null);
+  const hasOpenedRef = useRef(false);
   const [parentHeight, onParentLayout] = useMeasuredHeight();
   const [headerHeight, onHeaderLayout] = useMeasuredHeight();
   const [contentHeight, onContentLayout] = useMeasuredHeight();
@@ -88,6 +90,16 @@ export function BottomPanel({
     }
   }, [onHeightChange, contentHeight, peekHeight]);
 
+  const handleIndexChange = (index: number) => {
+    // Focusing a view that is still below the screen would scroll its ancestors.
+    if (!hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      moveFocus(panelRef.current);
+    } else {
+      peek?.onExpandedChange(index === 1);
+    }
+  };
+
   const goBack = () =>
     peek?.isExpanded ? peek.onExpandedChange(false) : onClose();
   useHardwareBack(goBack);
@@ -111,7 +123,7 @@ export function BottomPanel({
           handleComponent={null}
           footerComponent={PanelFooter}
           enableOverDrag={false}
-          onChange={index => peek?.onExpandedChange(index === 1)}
+          onChange={handleIndexChange}
           onClose={onClose}>
           <View
             ref={panelRef}

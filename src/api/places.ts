@@ -1,0 +1,76 @@
+import {
+  type UseQueryResult,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useAtomValue, useStore} from 'jotai';
+import {useCallback} from 'react';
+
+import {memberIdAtom} from '@/atoms/session';
+import {
+  findStoredPlace,
+  updateStoredPlaceAtom,
+} from '@/features/storedPlaces/storedPlaces';
+
+import {useApi} from './ApiProvider';
+import type {Place, PublicPlace} from './generated/model';
+import {updatePlaceInLists} from './placeLists';
+import {buildPlaceReviewsKey} from './placeReviews';
+import {SESSION_QUERY_KEY} from './queryClient';
+
+function buildPlaceKey(memberId: string | null, placeId: string | null) {
+  return [SESSION_QUERY_KEY, memberId, 'place', placeId] as const;
+}
+
+/**
+ * Starts from the phone's stored copy, if any, and always asks the server again.
+ * `data` stays when that fails. `isFetchedAfterMount` tells whether the request has ended.
+ */
+export function usePlaceQuery(placeId: string | null): UseQueryResult<Place> {
+  const api = useApi();
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const memberId = useAtomValue(memberIdAtom);
+  return useQuery({
+    queryKey: buildPlaceKey(memberId, placeId),
+    staleTime: 0,
+    initialData: () => findStoredPlace(store, placeId),
+    queryFn:
+      placeId === null
+        ? skipToken
+        : async ({signal}) => {
+            const {data: place} = await api.getPlace(placeId, {signal});
+            store.set(updateStoredPlaceAtom, place);
+            updatePlaceInLists(queryClient, place);
+            return place;
+          },
+  });
+}
+
+/** Returns `applyPlaceUpdate`, which shows a changed place on its card, pin, rows and stored copies. */
+export function useApplyPlaceUpdate(): (place: Place | PublicPlace) => void {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const memberId = useAtomValue(memberIdAtom);
+  return useCallback(
+    place => {
+      // A response that arrives after its session has ended may hold that member's review.
+      if (store.get(memberIdAtom) !== memberId) {
+        return;
+      }
+      const queryKey = buildPlaceKey(memberId, place.id);
+      queryClient.setQueryData<Place>(queryKey, card =>
+        'ownReview' in place ? place : card && {...card, ...place},
+      );
+      store.set(updateStoredPlaceAtom, place);
+      updatePlaceInLists(queryClient, place);
+      // A request that started before the change would bring the old card back.
+      void queryClient.invalidateQueries({queryKey, fetchStatus: 'fetching'});
+      void queryClient.invalidateQueries({
+        queryKey: buildPlaceReviewsKey(memberId, place.id),
+      });
+    },
+    [store, queryClient, memberId],
+  );
+}

@@ -1,0 +1,40 @@
+import {atom} from 'jotai';
+import {z} from 'zod/mini';
+
+import type {PublicPlace} from '@/api/generated/model';
+import {publicPlaceSchema} from '@/api/storedSchemas';
+import {createPersistedAtom} from '@/atoms/persistedAtom';
+
+/** Most recently saved first. Whole cards, so that they open offline after leaving the cache. */
+export const savedPlacesAtom = createPersistedAtom<PublicPlace[]>({
+  key: 'savedPlaces',
+  version: 1,
+  schema: z.array(publicPlaceSchema),
+  defaultValue: [],
+});
+
+/** Parsing drops `ownReview`: saved places belong to the phone, not to a member. */
+function toSavedPlace(place: PublicPlace): PublicPlace {
+  return publicPlaceSchema.parse(place);
+}
+
+export const toggleSavedPlaceAtom = atom(null, (_, set, place: PublicPlace) => {
+  set(savedPlacesAtom, places =>
+    places.some(({id}) => id === place.id)
+      ? places.filter(({id}) => id !== place.id)
+      : [toSavedPlace(place), ...places],
+  );
+});
+
+export const updateSavedPlaceAtom = atom(
+  null,
+  (get, set, place: PublicPlace) => {
+    if (get(savedPlacesAtom).some(({id}) => id === place.id)) {
+      set(savedPlacesAtom, places =>
+        places.map(saved =>
+          saved.id === place.id ? toSavedPlace(place) : saved,
+        ),
+      );
+    }
+  },
+);
