@@ -1,5 +1,5 @@
 /** Validators for the API objects that the phone stores. Each is checked against its generated type. */
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   AddressKind,
@@ -17,63 +17,70 @@ import {
   ToiletAccess,
 } from './generated/model';
 
-const nullableString = z.nullable(z.string());
+const nullableString = v.nullable(v.string());
 
-const resolvedFeatureSchema = z.object({
-  resolvedAnswer: z.enum(Answer),
-  answerSource: z.nullable(z.enum(AnswerSource)),
+const resolvedFeatureSchema = v.object({
+  resolvedAnswer: v.enum(Answer),
+  answerSource: v.nullable(v.enum(AnswerSource)),
 });
 
-const featureEvidenceSchema = z.extend(resolvedFeatureSchema, {
-  chipStatus: z.enum(ChipStatus),
-  yesCount: z.number(),
-  noCount: z.number(),
+const featureEvidenceSchema = v.object({
+  ...resolvedFeatureSchema.entries,
+  chipStatus: v.enum(ChipStatus),
+  yesCount: v.number(),
+  noCount: v.number(),
   answerDate: nullableString,
   lastVisitDate: nullableString,
 });
 
-export const accessDetailsSchema = z.object({
-  entranceSteps: z.nullable(z.enum(EntranceSteps)),
-  hasHandrail: z.nullable(z.boolean()),
-  rampType: z.nullable(z.enum(RampType)),
-  doorWidthRange: z.nullable(z.enum(DoorWidthRange)),
+export const accessDetailsSchema = v.object({
+  entranceSteps: v.nullable(v.enum(EntranceSteps)),
+  hasHandrail: v.nullable(v.boolean()),
+  rampType: v.nullable(v.enum(RampType)),
+  doorWidthRange: v.nullable(v.enum(DoorWidthRange)),
 });
 
-export const namedPlaceSchema = z.object({
-  id: z.string(),
+export const namedPlaceSchema = v.object({
+  id: v.string(),
   name: nullableString,
-  category: z.enum(Category),
+  category: v.enum(Category),
   // A subcategory that a later server adds must not invalidate the stored list.
-  subcategory: z.custom<Subcategory>(value => typeof value === 'string'),
+  subcategory: v.custom<Subcategory>(value => typeof value === 'string'),
 });
 
-export const placeSummarySchema = z.extend(namedPlaceSchema, {
-  lat: z.number(),
-  lng: z.number(),
-  reviewCount: z.number(),
-  avgScore: z.number(),
-  hasBadge: z.boolean(),
+export const placeSummarySchema = v.object({
+  ...namedPlaceSchema.entries,
+  lat: v.number(),
+  lng: v.number(),
+  reviewCount: v.number(),
+  avgScore: v.number(),
+  hasBadge: v.boolean(),
   level: nullableString,
-  toiletAccess: z.nullable(z.enum(ToiletAccess)),
-  hasToiletFee: z.nullable(z.boolean()),
-  features: z.record(z.enum(Feature), resolvedFeatureSchema),
+  toiletAccess: v.nullable(v.enum(ToiletAccess)),
+  hasToiletFee: v.nullable(v.boolean()),
+  features: v.object(
+    v.entriesFromList(Object.values(Feature), resolvedFeatureSchema),
+  ),
   details: accessDetailsSchema,
-}) satisfies z.ZodMiniType<PlaceSummary>;
+}) satisfies v.GenericSchema<unknown, PlaceSummary>;
 
-export const publicPlaceSchema = z.extend(placeSummarySchema, {
-  providerPlaceId: z.string(),
-  address: z.string(),
-  addressKind: z.enum(AddressKind),
+export const publicPlaceSchema = v.object({
+  ...placeSummarySchema.entries,
+  providerPlaceId: v.string(),
+  address: v.string(),
+  addressKind: v.enum(AddressKind),
   phone: nullableString,
   website: nullableString,
   openingHours: nullableString,
   badgeSince: nullableString,
   updatedAt: nullableString,
-  isListed: z.boolean(),
-  osm: z.object({
+  isListed: v.boolean(),
+  osm: v.object({
     wheelchair: nullableString,
     toiletsWheelchair: nullableString,
     date: nullableString,
   }),
-  features: z.record(z.enum(Feature), featureEvidenceSchema),
-}) satisfies z.ZodMiniType<PublicPlace>;
+  features: v.object(
+    v.entriesFromList(Object.values(Feature), featureEvidenceSchema),
+  ),
+}) satisfies v.GenericSchema<unknown, PublicPlace>;

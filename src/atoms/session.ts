@@ -1,5 +1,5 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {Role, type User} from '@/api/generated/model';
 
@@ -12,12 +12,12 @@ export type Member = Pick<User, 'id' | 'email' | 'displayName' | 'role'>;
 const storedMemberAtom = createPersistedAtom<Member | null>({
   key: 'member',
   version: 1,
-  schema: z.nullable(
-    z.object({
-      id: z.string(),
-      email: z.string(),
-      displayName: z.nullable(z.string()),
-      role: z.enum(Role),
+  schema: v.nullable(
+    v.object({
+      id: v.string(),
+      email: v.string(),
+      displayName: v.nullable(v.string()),
+      role: v.enum(Role),
     }),
   ),
   defaultValue: null,

@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {createMemoryStorage} from '@/testing/adapters';
 
@@ -7,7 +7,7 @@ import {readStoredValue, writeStoredValue} from './storedValue';
 const storedNames = {
   key: 'names',
   version: 2,
-  schema: z.array(z.string()),
+  schema: v.array(v.string()),
   defaultValue: [],
   migrations: {1: name => [name]},
 };

@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import type {KeyValueStorage} from '@/adapters/keyValueStorage/types';
 
@@ -6,19 +6,19 @@ export interface StoredValue<Value> {
   key: string;
   /** Raise it, and add a migration, whenever a released format changes. */
   version: number;
-  schema: z.ZodMiniType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   defaultValue: Value;
   /** `migrations[n]` converts a value of version `n` to version `n + 1`. */
   migrations?: Record<number, (value: unknown) => unknown>;
 }
 
-const envelopeSchema = z.object({version: z.int(), value: z.unknown()});
+const envelopeSchema = v.object({version: v.number(), value: v.unknown()});
 
 function decodeValue<Value>(
   text: string,
   {key, version, schema, migrations = {}}: StoredValue<Value>,
 ): Value {
-  const envelope = envelopeSchema.parse(JSON.parse(text));
+  const envelope = v.parse(envelopeSchema, JSON.parse(text));
   let {value} = envelope;
   for (let current = envelope.version; current !== version; current += 1) {
     const migrate = migrations[current];
@@ -27,7 +27,7 @@ function decodeValue<Value>(
     }
     value = migrate(value);
   }
-  return schema.parse(value);
+  return v.parse(schema, value);
 }
 
 /** Returns `defaultValue` for missing or corrupt data, so that the app always starts. */

@@ -1,6 +1,6 @@
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 
@@ -9,7 +9,7 @@ import {NAVIGATION_APP_IDS, type NavigationAppId} from './navigationApps';
 export const preferredAppIdAtom = createPersistedAtom<NavigationAppId | null>({
   key: 'preferredNavigationApp',
   version: 1,
-  schema: z.nullable(z.enum(NAVIGATION_APP_IDS)),
+  schema: v.nullable(v.picklist(NAVIGATION_APP_IDS)),
   defaultValue: null,
 });
 

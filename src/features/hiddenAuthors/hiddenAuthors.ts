@@ -1,5 +1,5 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 
@@ -11,7 +11,7 @@ export interface HiddenAuthor {
 export const hiddenAuthorsAtom = createPersistedAtom<HiddenAuthor[]>({
   key: 'hiddenAuthors',
   version: 1,
-  schema: z.array(z.object({userId: z.string(), authorName: z.string()})),
+  schema: v.array(v.object({userId: v.string(), authorName: v.string()})),
   defaultValue: [],
 });
 

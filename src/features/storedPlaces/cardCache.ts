@@ -1,5 +1,5 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   Answer,
@@ -14,41 +14,45 @@ import {createPersistedAtom} from '@/atoms/persistedAtom';
 
 export const MAX_CACHED_CARD_COUNT = 50;
 
-const answerSchema = z.enum(Answer);
+const answerSchema = v.enum(Answer);
 
-const reviewSchema = z.extend(accessDetailsSchema, {
-  id: z.string(),
-  placeId: z.string(),
-  userId: z.string(),
-  authorName: z.string(),
-  score: z.number(),
+const reviewSchema = v.object({
+  ...accessDetailsSchema.entries,
+  id: v.string(),
+  placeId: v.string(),
+  userId: v.string(),
+  authorName: v.string(),
+  score: v.number(),
   stepFree: answerSchema,
   ramp: answerSchema,
   toilet: answerSchema,
   lift: answerSchema,
   parking: answerSchema,
   wideDoors: answerSchema,
-  text: z.string(),
-  visitDate: z.string(),
-  status: z.enum(ReviewStatus),
-  createdAt: z.string(),
-  updatedAt: z.string(),
-  photos: z.array(
-    z.object({
-      id: z.string(),
-      label: z.enum(PhotoLabel),
-      thumbnailUrl: z.string(),
-      url: z.string(),
+  text: v.string(),
+  visitDate: v.string(),
+  status: v.enum(ReviewStatus),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+  photos: v.array(
+    v.object({
+      id: v.string(),
+      label: v.enum(PhotoLabel),
+      thumbnailUrl: v.string(),
+      url: v.string(),
     }),
   ),
-}) satisfies z.ZodMiniType<Review>;
+}) satisfies v.GenericSchema<unknown, Review>;
 
 /** Most recently opened first. */
 export const cachedCardsAtom = createPersistedAtom<Place[]>({
   key: 'cachedCards',
   version: 1,
-  schema: z.array(
-    z.extend(publicPlaceSchema, {ownReview: z.nullable(reviewSchema)}),
+  schema: v.array(
+    v.object({
+      ...publicPlaceSchema.entries,
+      ownReview: v.nullable(reviewSchema),
+    }),
   ),
   defaultValue: [],
 });

@@ -1,5 +1,5 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import type {PlaceSummary} from '@/api/generated/model';
 import {placeSummarySchema} from '@/api/storedSchemas';
@@ -20,8 +20,8 @@ export interface RecentDestination {
 export const recentDestinationsAtom = createPersistedAtom<RecentDestination[]>({
   key: 'recentDestinations',
   version: 1,
-  schema: z.array(
-    z.object({place: placeSummarySchema, navigatedAt: z.number()}),
+  schema: v.array(
+    v.object({place: placeSummarySchema, navigatedAt: v.number()}),
   ),
   defaultValue: [],
 });

@@ -1,5 +1,5 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import type {PublicPlace} from '@/api/generated/model';
 import {publicPlaceSchema} from '@/api/storedSchemas';
@@ -9,7 +9,7 @@ import {createPersistedAtom} from '@/atoms/persistedAtom';
 export const savedPlacesAtom = createPersistedAtom<PublicPlace[]>({
   key: 'savedPlaces',
   version: 1,
-  schema: z.array(publicPlaceSchema),
+  schema: v.array(publicPlaceSchema),
   defaultValue: [],
 });
 

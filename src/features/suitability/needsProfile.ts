@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 
@@ -15,16 +15,16 @@ export const STEP_TOLERANCES = [
 ] as const;
 export const DOOR_WIDTHS_CM = [70, 80, 90] as const;
 
-const needsProfileSchema = z.object({
+const needsProfileSchema = v.object({
   /** Only pre-fills the form; suitability never reads it. */
-  mobilityAid: z.nullable(z.enum(MOBILITY_AIDS)),
-  stepTolerance: z.enum(STEP_TOLERANCES),
-  minDoorWidthCm: z.nullable(z.literal(DOOR_WIDTHS_CM)),
-  needsToilet: z.boolean(),
-  needsParking: z.boolean(),
+  mobilityAid: v.nullable(v.picklist(MOBILITY_AIDS)),
+  stepTolerance: v.picklist(STEP_TOLERANCES),
+  minDoorWidthCm: v.nullable(v.picklist(DOOR_WIDTHS_CM)),
+  needsToilet: v.boolean(),
+  needsParking: v.boolean(),
 });
 
-export type NeedsProfile = z.infer<typeof needsProfileSchema>;
+export type NeedsProfile = v.InferOutput<typeof needsProfileSchema>;
 export type MobilityAid = (typeof MOBILITY_AIDS)[number];
 
 export const INITIAL_NEEDS: NeedsProfile = {
@@ -49,13 +49,13 @@ export const NEEDS_BY_MOBILITY_AID: Record<
 export const needsProfileAtom = createPersistedAtom<NeedsProfile | null>({
   key: 'needsProfile',
   version: 1,
-  schema: z.nullable(needsProfileSchema),
+  schema: v.nullable(needsProfileSchema),
   defaultValue: null,
 });
 
 export const isNeedsInvitationDismissedAtom = createPersistedAtom({
   key: 'isNeedsInvitationDismissed',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
 });
