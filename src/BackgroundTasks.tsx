@@ -1,3 +1,4 @@
+import {useNavigationAppSync} from '@/features/directions/useNavigationAppSync';
 import {useLivePlaceUpdates} from '@/features/liveUpdates/useLivePlaceUpdates';
 import {useLocationTracking} from '@/features/location/useLocationTracking';
 import {useNotificationSync} from '@/features/notifications/useNotificationSync';
@@ -9,5 +10,6 @@ export function BackgroundTasks() {
   useReviewQueueSync();
   useNotificationSync();
   useLivePlaceUpdates();
+  useNavigationAppSync();
   return null;
 }
