@@ -134,7 +134,7 @@ def send_notification() -> JsonObject:
     notification = Notification(
         user_id=user.id,
         type=notification_type,
-        place=place,
+        place_id=place.id if place else None,
         body=format_body(notification_type, user.locale, place.name if place else None),
         sent_at=get_current_time(),
     )

@@ -10,6 +10,8 @@ const FOREIGN_MESSAGES = [
   /GL Driver Message|software WebGL/,
   // react-native-root-toast asks for the native animation driver.
   /`useNativeDriver` is not supported/,
+  // Reanimated notes that the tests run with reduced motion.
+  /Reduced motion setting is enabled/,
 ];
 
 interface Fixtures {
