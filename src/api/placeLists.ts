@@ -40,7 +40,7 @@ export interface PlaceFilters {
   hasBadge: boolean;
 }
 
-interface ListScope {
+export interface ListScope {
   /** Null lists places around the origin without a box. */
   bounds: Bounds | null;
   filters: PlaceFilters;

@@ -103,6 +103,7 @@ export const RADII = {
 /** Applied through `style`: NativeWind cannot express `boxShadow` on both platforms. */
 export const SHADOWS = {
   floating: {boxShadow: '0 2px 8px rgba(20, 20, 24, 0.16)'},
+  pin: {boxShadow: '0 1px 3px rgba(20, 20, 24, 0.3)'},
   bar: {boxShadow: '0 -2px 12px rgba(20, 20, 24, 0.08)'},
 };
 

@@ -1,0 +1,45 @@
+import {z} from 'zod/mini';
+
+import {Category, Feature, type PlaceSummary} from '@/api/generated/model';
+import type {PlaceFilters} from '@/api/placeLists';
+import {createPersistedAtom} from '@/atoms/persistedAtom';
+
+export const NO_FILTERS: PlaceFilters = {
+  categories: [],
+  features: [],
+  hasBadge: false,
+};
+
+export const filtersAtom = createPersistedAtom<PlaceFilters>({
+  key: 'filters',
+  version: 1,
+  schema: z.object({
+    categories: z.array(z.enum(Category)),
+    features: z.array(z.enum(Feature)),
+    hasBadge: z.boolean(),
+  }),
+  defaultValue: NO_FILTERS,
+});
+
+export function countFilters(filters: PlaceFilters): number {
+  const {categories, features, hasBadge} = filters;
+  return categories.length + features.length + Number(hasBadge);
+}
+
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(otherItem => otherItem !== item)
+    : [...items, item];
+}
+
+/** The server's rule, for stored pins that were loaded under other filters. */
+export function matchesFilters(
+  place: PlaceSummary,
+  {categories, features, hasBadge}: PlaceFilters,
+): boolean {
+  return (
+    (categories.length === 0 || categories.includes(place.category)) &&
+    features.every(name => place.features[name].resolvedAnswer === 'yes') &&
+    (!hasBadge || place.hasBadge)
+  );
+}

@@ -1,0 +1,132 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {PlaceSummary} from '@/api/generated/model';
+import {BottomPanel} from '@/components/BottomPanel';
+import {BottomPanelList} from '@/components/BottomPanelList';
+import {ErrorNotice} from '@/components/ErrorNotice';
+import {ErrorState} from '@/components/ErrorState';
+import {Heading} from '@/components/Heading';
+import {IconButton} from '@/components/IconButton';
+import {ListFooter} from '@/components/ListFooter';
+import {Notice} from '@/components/Notice';
+import {RowDivider} from '@/components/Separators';
+import {SkeletonRows} from '@/components/Skeleton';
+import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsOnline} from '@/hooks/useIsOnline';
+
+import type {NearbyRows} from '../hooks/useNearbyRows';
+import type {ListPanel} from '../hooks/usePanel';
+
+export interface ListSectionProps {
+  list: ListPanel;
+  topInset: number;
+  onPlacePress: (place: PlaceSummary, list: ListPanel) => void;
+  onClose: () => void;
+}
+
+interface NearbyPanelProps extends Omit<ListSectionProps, 'onPlacePress'> {
+  title: string;
+  rows: NearbyRows;
+  renderRow: (place: PlaceSummary) => ReactElement;
+  /** Controls above the first row. */
+  options?: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** The sheet that the place list and the toilet list share. */
+export function NearbyPanel({
+  list,
+  title,
+  rows,
+  renderRow,
+  options,
+  emptyState,
+  topInset,
+  onClose,
+}: NearbyPanelProps) {
+  const {t} = useTranslation(['map', 'common']);
+  const insets = useSafeAreaInsets();
+  const {query, places, isLoading} = rows;
+  const lastOpenedIndex = places.findIndex(
+    ({id}) => id === list.lastOpenedPlaceId,
+  );
+  useAnnouncement(places.length > 0 ? title : undefined);
+
+  function renderEmptyList() {
+    if (isLoading) {
+      return <SkeletonRows rowCount={6} />;
+    }
+    return query.isLoadingError ? (
+      <ErrorState
+        title={t('banner.loadFailed')}
+        onRetry={() => query.refetch()}
+      />
+    ) : (
+      emptyState
+    );
+  }
+
+  return (
+    <BottomPanel
+      label={title}
+      topInset={topInset}
+      onClose={onClose}
+      header={
+        <View className="flex-row items-center pb-1 pl-gutter pr-2 pt-2">
+          <View className="flex-1">
+            <Heading size="heading">{title}</Heading>
+            <Text size="label" color="text-secondary">
+              {t(list.area.isOriginUser ? 'list.fromUser' : 'list.fromCenter')}
+            </Text>
+          </View>
+          <IconButton icon={X} label={t('common:close')} onPress={onClose} />
+        </View>
+      }>
+      <BottomPanelList
+        data={places}
+        keyExtractor={place => place.id}
+        renderItem={({item}) => renderRow(item)}
+        initialScrollIndex={lastOpenedIndex > 0 ? lastOpenedIndex : undefined}
+        maintainVisibleContentPosition={{disabled: true}}
+        ItemSeparatorComponent={RowDivider}
+        ListHeaderComponent={
+          <>
+            {options}
+            {places.length > 0 && <OutdatedNotice query={query} />}
+          </>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={isLoading ? null : <ListFooter query={query} />}
+        contentContainerStyle={{paddingBottom: insets.bottom}}
+      />
+    </BottomPanel>
+  );
+}
+
+function OutdatedNotice({query}: Pick<NearbyRows, 'query'>) {
+  const {t} = useTranslation('map');
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <Notice
+        tone="warning"
+        icon={CloudOff}
+        message={t('list.offline')}
+        className="mx-gutter my-2"
+      />
+    );
+  }
+  return query.isLoadingError || query.isRefetchError ? (
+    <ErrorNotice
+      message={t('list.failed')}
+      onRetry={() => query.refetch()}
+      className="mx-gutter my-2"
+    />
+  ) : null;
+}

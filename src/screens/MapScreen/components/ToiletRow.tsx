@@ -1,0 +1,30 @@
+import Coins from 'lucide-react-native/icons/coins';
+import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+
+import type {PlaceSummary} from '@/api/generated/model';
+import type {TagProps} from '@/components/Tag';
+import {PlaceRow} from '@/features/places/PlaceRow';
+import {useEntranceTag} from '@/features/suitability/useSuitabilityTag';
+
+const ACCESS_ICONS = {public: Users, customers: Store};
+
+interface ToiletRowProps {
+  place: PlaceSummary;
+  onPress: () => void;
+}
+
+export function ToiletRow({place, onPress}: ToiletRowProps) {
+  const {t} = useTranslation('map');
+  const {toiletAccess, hasToiletFee} = place;
+  const tags: TagProps[] = [useEntranceTag(place)];
+  if (toiletAccess !== null) {
+    const text = t(`toilets.${toiletAccess}`);
+    tags.push({text, tone: 'neutral', icon: ACCESS_ICONS[toiletAccess]});
+  }
+  if (hasToiletFee) {
+    tags.push({text: t('toilets.paid'), tone: 'neutral', icon: Coins});
+  }
+  return <PlaceRow place={place} tags={tags} onPress={onPress} />;
+}

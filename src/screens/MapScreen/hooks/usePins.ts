@@ -1,0 +1,72 @@
+import {useAtom, useAtomValue} from 'jotai';
+import {useEffect, useMemo, useState} from 'react';
+
+import {type ViewportPlaces, useViewportPlacesQuery} from '@/api/placeLists';
+import {filtersAtom, matchesFilters} from '@/features/map/filters';
+import {lastPinsAtom} from '@/features/map/lastPins';
+import {viewportAtom} from '@/features/map/viewport';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import type {Bounds} from '@/utils/geometry';
+
+export const VIEWPORT_DEBOUNCE_MS = 400;
+
+export type PinsStatus = 'loading' | 'loaded' | 'failed' | 'offline';
+
+export interface PinsState {
+  pins: ViewportPlaces;
+  status: PinsStatus;
+  retry: () => void;
+}
+
+/** Returns the viewport's bounds once the camera has been still for `VIEWPORT_DEBOUNCE_MS`. */
+function useSettledBounds(isCameraMoving: boolean): Bounds | null {
+  const bounds = useAtomValue(viewportAtom)?.bounds ?? null;
+  const [settledBounds, setSettledBounds] = useState(bounds);
+  useEffect(() => {
+    if (isCameraMoving) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setSettledBounds(bounds),
+      VIEWPORT_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [bounds, isCameraMoving]);
+  return settledBounds;
+}
+
+/** Loads the viewport's pins. Until they arrive, and when they cannot, the last ones stay. */
+export function usePins(isCameraMoving: boolean): PinsState {
+  const bounds = useSettledBounds(isCameraMoving);
+  const filters = useAtomValue(filtersAtom);
+  const isOnline = useIsOnline();
+  const [lastPins, setLastPins] = useAtom(lastPinsAtom);
+  const {data, isError, isFetching, isPending, refetch} =
+    useViewportPlacesQuery({bounds, filters});
+
+  useEffect(() => {
+    if (data) {
+      setLastPins(data);
+    }
+  }, [data, setLastPins]);
+
+  const filteredLastPins = useMemo(
+    () => ({
+      ...lastPins,
+      places: lastPins.places.filter(place => matchesFilters(place, filters)),
+    }),
+    [lastPins, filters],
+  );
+
+  function getStatus(): PinsStatus {
+    if (!isOnline) {
+      return 'offline';
+    }
+    if (isPending || isFetching) {
+      return 'loading';
+    }
+    return isError ? 'failed' : 'loaded';
+  }
+
+  return {pins: data ?? filteredLastPins, status: getStatus(), retry: refetch};
+}
