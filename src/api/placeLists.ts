@@ -102,17 +102,29 @@ export function useNearbyPlacesQuery(
   });
 }
 
-/** True when a review of a place at `coordinate` can add it to the list or remove it. */
-function isMembershipAffected(
-  {bounds, filters}: ListScope,
-  coordinate: Coordinate,
+/** The server's rule, for places that the phone already holds. */
+export function matchesFilters(
+  place: PlaceSummary,
+  {categories, features, hasBadge}: PlaceFilters,
 ): boolean {
-  const dependsOnReviews = filters.hasBadge || filters.features.length > 0;
   return (
-    dependsOnReviews &&
-    (bounds === null || containsCoordinate(bounds, coordinate))
+    (categories.length === 0 || categories.includes(place.category)) &&
+    features.every(name => place.features[name].resolvedAnswer === 'yes') &&
+    (!hasBadge || place.hasBadge)
   );
 }
+
+export function isInScope(
+  place: PlaceSummary,
+  {bounds, filters}: ListScope,
+): boolean {
+  return (
+    matchesFilters(place, filters) &&
+    (bounds === null || containsCoordinate(bounds, place))
+  );
+}
+
+type CachedList = ViewportPlaces | InfiniteData<NearbyPlaces>;
 
 function replacePlace<List extends {places: PlaceSummary[]}>(
   list: List,
@@ -122,7 +134,7 @@ function replacePlace<List extends {places: PlaceSummary[]}>(
   return {...list, places};
 }
 
-/** Shows a changed place on its pin and rows at once, and reloads the filtered lists around it. */
+/** Shows a changed place on its pin and rows at once, and reloads each filtered list that it enters or leaves. */
 export function updatePlaceInLists(
   queryClient: QueryClient,
   place: PublicPlace,
@@ -146,7 +158,16 @@ export function updatePlaceInLists(
   );
   void queryClient.invalidateQueries({
     queryKey: [PLACE_LISTS_KEY],
-    predicate: ({queryKey: [, , scope]}) =>
-      isMembershipAffected(scope as ListScope, place),
+    predicate: ({queryKey, state}) => {
+      const scope = queryKey[2] as ListScope;
+      const list = state.data as CachedList | undefined;
+      const {hasBadge, features} = scope.filters;
+      if (list === undefined || (!hasBadge && features.length === 0)) {
+        return false;
+      }
+      const isListed =
+        'pages' in list ? list.pages.some(hasPlace) : hasPlace(list);
+      return isListed !== isInScope(place, scope);
+    },
   });
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod/mini';
 
-import {Category, Feature, type PlaceSummary} from '@/api/generated/model';
+import {Category, Feature} from '@/api/generated/model';
 import type {PlaceFilters} from '@/api/placeLists';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 
@@ -30,16 +30,4 @@ export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item)
     ? items.filter(otherItem => otherItem !== item)
     : [...items, item];
-}
-
-/** The server's rule, for stored pins that were loaded under other filters. */
-export function matchesFilters(
-  place: PlaceSummary,
-  {categories, features, hasBadge}: PlaceFilters,
-): boolean {
-  return (
-    (categories.length === 0 || categories.includes(place.category)) &&
-    features.every(name => place.features[name].resolvedAnswer === 'yes') &&
-    (!hasBadge || place.hasBadge)
-  );
 }

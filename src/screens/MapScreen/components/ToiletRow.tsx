@@ -1,11 +1,14 @@
 import Coins from 'lucide-react-native/icons/coins';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 
 import type {PlaceSummary} from '@/api/generated/model';
+import {IconButton} from '@/components/IconButton';
 import type {TagProps} from '@/components/Tag';
 import {PlaceRow} from '@/features/places/PlaceRow';
+import {usePlaceText} from '@/features/places/usePlaceText';
 import {useEntranceTag} from '@/features/suitability/useSuitabilityTag';
 
 const ACCESS_ICONS = {public: Users, customers: Store};
@@ -13,10 +16,12 @@ const ACCESS_ICONS = {public: Users, customers: Store};
 interface ToiletRowProps {
   place: PlaceSummary;
   onPress: () => void;
+  onDirectionsPress: () => void;
 }
 
-export function ToiletRow({place, onPress}: ToiletRowProps) {
+export function ToiletRow({place, onPress, onDirectionsPress}: ToiletRowProps) {
   const {t} = useTranslation('map');
+  const {getPlaceName} = usePlaceText();
   const {toiletAccess, hasToiletFee} = place;
   const tags: TagProps[] = [useEntranceTag(place)];
   if (toiletAccess !== null) {
@@ -26,5 +31,20 @@ export function ToiletRow({place, onPress}: ToiletRowProps) {
   if (hasToiletFee) {
     tags.push({text: t('toilets.paid'), tone: 'neutral', icon: Coins});
   }
-  return <PlaceRow place={place} tags={tags} onPress={onPress} />;
+  return (
+    <PlaceRow
+      place={place}
+      tags={tags}
+      onPress={onPress}
+      trailing={
+        <IconButton
+          icon={Navigation}
+          color="on-primary"
+          label={t('toilets.directions', {name: getPlaceName(place)})}
+          onPress={onDirectionsPress}
+          className="bg-primary"
+        />
+      }
+    />
+  );
 }

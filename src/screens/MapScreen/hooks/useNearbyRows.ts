@@ -5,12 +5,12 @@ import type {PlaceSummary} from '@/api/generated/model';
 import {
   type ListScope,
   type NearbyPlacesQuery,
+  isInScope,
   useNearbyPlacesQuery,
 } from '@/api/placeLists';
-import {matchesFilters} from '@/features/map/filters';
 import {lastPinsAtom} from '@/features/map/lastPins';
 import {sortByDistance} from '@/features/map/listArea';
-import {type Coordinate, containsCoordinate} from '@/utils/geometry';
+import type {Coordinate} from '@/utils/geometry';
 
 /** Pages load without a tap until this many rows pass `isIncluded`, up to the page limit. */
 const MIN_ROW_COUNT = 8;
@@ -38,11 +38,7 @@ export function useNearbyRows(
   const pages = data?.pages ?? [];
 
   const candidates = query.isLoadingError
-    ? lastPins.places.filter(
-        place =>
-          matchesFilters(place, scope.filters) &&
-          (scope.bounds === null || containsCoordinate(scope.bounds, place)),
-      )
+    ? lastPins.places.filter(place => isInScope(place, scope))
     : pages.flatMap(page => page.places);
   const places = sortByDistance(candidates.filter(isIncluded), origin);
 

@@ -1,8 +1,12 @@
 import {useAtom, useAtomValue} from 'jotai';
 import {useEffect, useMemo, useState} from 'react';
 
-import {type ViewportPlaces, useViewportPlacesQuery} from '@/api/placeLists';
-import {filtersAtom, matchesFilters} from '@/features/map/filters';
+import {
+  type ViewportPlaces,
+  matchesFilters,
+  useViewportPlacesQuery,
+} from '@/api/placeLists';
+import {filtersAtom} from '@/features/map/filters';
 import {lastPinsAtom} from '@/features/map/lastPins';
 import {viewportAtom} from '@/features/map/viewport';
 import {useIsOnline} from '@/hooks/useIsOnline';

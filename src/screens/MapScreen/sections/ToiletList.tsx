@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {ListScope} from '@/api/placeLists';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
+import {useDirections} from '@/features/directions/useDirections';
 import {NO_FILTERS} from '@/features/map/filters';
 import {isEntranceBarrier} from '@/features/suitability/entrance';
 import {needsProfileAtom} from '@/features/suitability/needsProfile';
@@ -25,31 +26,39 @@ export function ToiletList({onPlacePress, ...panelProps}: ListSectionProps) {
   const {t} = useTranslation('map');
   const navigation = useAppNavigation();
   const needs = useAtomValue(needsProfileAtom);
+  const {openDirections, chooser} = useDirections();
   const rows = useNearbyRows(
     list.area.origin,
     TOILET_SCOPE,
     place => !isEntranceBarrier(place, needs),
   );
   return (
-    <NearbyPanel
-      {...panelProps}
-      title={t('toilets.title')}
-      rows={rows}
-      renderRow={place => (
-        <ToiletRow place={place} onPress={() => onPlacePress(place, list)} />
-      )}
-      emptyState={
-        <EmptyState
-          icon={Toilet}
-          title={t('toilets.emptyTitle')}
-          message={t('toilets.emptyMessage')}>
-          <Button
-            variant="secondary"
-            title={t('list.searchElsewhere')}
-            onPress={() => navigation.navigate('Search')}
+    <>
+      <NearbyPanel
+        {...panelProps}
+        title={t('toilets.title')}
+        rows={rows}
+        renderRow={place => (
+          <ToiletRow
+            place={place}
+            onPress={() => onPlacePress(place, list)}
+            onDirectionsPress={() => openDirections(place)}
           />
-        </EmptyState>
-      }
-    />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Toilet}
+            title={t('toilets.emptyTitle')}
+            message={t('toilets.emptyMessage')}>
+            <Button
+              variant="secondary"
+              title={t('list.searchElsewhere')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          </EmptyState>
+        }
+      />
+      {chooser}
+    </>
   );
 }
