@@ -7,6 +7,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import * as v from 'valibot';
 
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {
@@ -140,7 +141,7 @@ export function updatePlaceInLists(
   place: PublicPlace,
 ): void {
   // Parsing drops `ownReview`, which must not be persisted with the pins.
-  const summary = placeSummarySchema.parse(place);
+  const summary = v.parse(placeSummarySchema, place);
   const hasPlace = ({places}: {places: PlaceSummary[]}) =>
     places.some(({id}) => id === place.id);
 

@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {Category, Feature} from '@/api/generated/model';
 import type {PlaceFilters} from '@/api/placeLists';
@@ -13,10 +13,10 @@ export const NO_FILTERS: PlaceFilters = {
 export const filtersAtom = createPersistedAtom<PlaceFilters>({
   key: 'filters',
   version: 1,
-  schema: z.object({
-    categories: z.array(z.enum(Category)),
-    features: z.array(z.enum(Feature)),
-    hasBadge: z.boolean(),
+  schema: v.object({
+    categories: v.array(v.enum(Category)),
+    features: v.array(v.enum(Feature)),
+    hasBadge: v.boolean(),
   }),
   defaultValue: NO_FILTERS,
 });

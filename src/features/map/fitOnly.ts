@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 
@@ -6,6 +6,6 @@ import {createPersistedAtom} from '@/atoms/persistedAtom';
 export const isFitOnlyAtom = createPersistedAtom({
   key: 'isFitOnly',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
 });

@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import type {ViewportPlaces} from '@/api/placeLists';
 import {placeSummarySchema} from '@/api/storedSchemas';
@@ -10,17 +10,17 @@ import {boundsSchema} from './viewport';
 export const lastPinsAtom = createPersistedAtom<ViewportPlaces>({
   key: 'lastPins',
   version: 1,
-  schema: z.object({
-    places: z.array(placeSummarySchema),
-    clusters: z.array(
-      z.object({
-        lat: z.number(),
-        lng: z.number(),
-        placeCount: z.int(),
+  schema: v.object({
+    places: v.array(placeSummarySchema),
+    clusters: v.array(
+      v.object({
+        lat: v.number(),
+        lng: v.number(),
+        placeCount: v.number(),
         bounds: boundsSchema,
       }),
     ),
-    placeCount: z.int(),
+    placeCount: v.number(),
   }),
   defaultValue: {places: [], clusters: [], placeCount: 0},
 });

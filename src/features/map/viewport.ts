@@ -1,25 +1,25 @@
 import {atom} from 'jotai';
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {adaptersAtom} from '@/atoms/adapters';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 import type {Camera, Viewport} from '@/utils/geometry';
 
-export const boundsSchema = z.object({
-  west: z.number(),
-  south: z.number(),
-  east: z.number(),
-  north: z.number(),
+export const boundsSchema = v.object({
+  west: v.number(),
+  south: v.number(),
+  east: v.number(),
+  north: v.number(),
 });
 
 /** Where the map last stopped. Null until the first launch has drawn it. */
 export const viewportAtom = createPersistedAtom<Viewport | null>({
   key: 'viewport',
   version: 1,
-  schema: z.nullable(
-    z.object({
-      center: z.object({lat: z.number(), lng: z.number()}),
-      zoom: z.number(),
+  schema: v.nullable(
+    v.object({
+      center: v.object({lat: v.number(), lng: v.number()}),
+      zoom: v.number(),
       bounds: boundsSchema,
     }),
   ),

@@ -1,4 +1,4 @@
-import {z} from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   Category,
@@ -14,16 +14,16 @@ export const MAX_RECENT_SEARCH_COUNT = 8;
 export const recentSearchesAtom = createPersistedAtom<Suggestion[]>({
   key: 'recentSearches',
   version: 1,
-  schema: z.array(
-    z.object({
-      type: z.enum(SuggestionType),
-      name: z.nullable(z.string()),
-      secondaryText: z.string(),
-      lat: z.number(),
-      lng: z.number(),
-      placeId: z.nullable(z.string()),
-      category: z.nullable(z.enum(Category)),
-      subcategory: z.nullable(z.enum(Subcategory)),
+  schema: v.array(
+    v.object({
+      type: v.enum(SuggestionType),
+      name: v.nullable(v.string()),
+      secondaryText: v.string(),
+      lat: v.number(),
+      lng: v.number(),
+      placeId: v.nullable(v.string()),
+      category: v.nullable(v.enum(Category)),
+      subcategory: v.nullable(v.enum(Subcategory)),
     }),
   ),
   defaultValue: [],

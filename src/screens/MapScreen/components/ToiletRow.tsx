@@ -20,7 +20,7 @@ interface ToiletRowProps {
 }
 
 export function ToiletRow({place, onPress, onDirectionsPress}: ToiletRowProps) {
-  const {t} = useTranslation('map');
+  const {t} = useTranslation(['map', 'directions']);
   const {getPlaceName} = usePlaceText();
   const {toiletAccess, hasToiletFee} = place;
   const tags: TagProps[] = [useEntranceTag(place)];
@@ -40,7 +40,7 @@ export function ToiletRow({place, onPress, onDirectionsPress}: ToiletRowProps) {
         <IconButton
           icon={Navigation}
           color="on-primary"
-          label={t('toilets.directions', {name: getPlaceName(place)})}
+          label={t('directions:actionFor', {name: getPlaceName(place)})}
           onPress={onDirectionsPress}
           className="bg-primary"
         />

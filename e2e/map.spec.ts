@@ -1,0 +1,284 @@
+import type {Page} from '@playwright/test';
+
+import type {PlaceOptions} from './support/backend';
+import {expect, test} from './support/fixtures';
+import {pressByKeyboard} from './support/keyboard';
+import type {Phone} from './support/phone';
+
+const PINS_URL = '**/places?*';
+const STEP_FREE_CAFE = {amenity: 'cafe', wheelchair: 'yes'};
+const PUBLIC_TOILET = {amenity: 'toilets', wheelchair: 'yes'};
+const THREE_CAFES: [PlaceOptions, PlaceOptions, PlaceOptions] = [
+  {name: 'Caffè Piano', tags: STEP_FREE_CAFE},
+  {name: 'Caffè Ignoto'},
+  {name: 'Caffè Scalino', tags: {amenity: 'cafe', wheelchair: 'no'}},
+];
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name});
+}
+
+function getRows(page: Page) {
+  return page.getByRole('region').getByRole('button', {name: /reviews?\b/});
+}
+
+async function readZoom(phone: Phone) {
+  return (await phone.readLog()).viewport?.zoom;
+}
+
+test('acceptance check 1: the map centres on the user dot and shows nearby pins', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [cafe, pharmacy] = await backend.createPlaces([
+    {},
+    {name: 'Farmacia Prova', tags: {amenity: 'pharmacy'}},
+  ]);
+
+  await phone.launch({near: cafe});
+
+  await expect(phone.getMarkers(cafe.name)).toBeInViewport();
+  await expect(phone.getMarkers(pharmacy.name)).toBeInViewport();
+  await expect(page.getByTestId('user-dot')).toBeInViewport();
+  expect((await phone.readLog()).viewport?.center).toEqual({
+    lat: expect.closeTo(cafe.areaCentre.lat, 4),
+    lng: expect.closeTo(cafe.areaCentre.lng, 4),
+  });
+});
+
+test('acceptance check 2: with location denied, a banner shows and distances read "—"', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const placeId = await backend.findSamplePlaceId('Caffè del Portico');
+  await phone.launch({locationStatus: 'denied'});
+  await expect(
+    page.getByText('Location off — showing default area'),
+  ).toBeVisible();
+
+  await phone.openLink(`varco://places/${placeId}`);
+
+  await expect(page.getByText(/Café · — · /)).toBeVisible();
+});
+
+test('a varco:// link opens the card, with its pin visible above it', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const place = await backend.createPlace();
+
+  await phone.launch({placeId: place.id});
+
+  const card = page.getByRole('region', {name: place.name});
+  await expect(card.getByRole('button', {name: 'Directions'})).toBeInViewport();
+  await expect(async () => {
+    const pinBox = (await phone.getMarkers(place.name).boundingBox())!;
+    const cardBox = (await card.boundingBox())!;
+    expect(pinBox.y + pinBox.height).toBeLessThan(cardBox.y);
+  }).toPass({timeout: 10_000});
+});
+
+test('a request that takes 10 s keeps the pins and offers Retry', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [near, far] = await backend.createPlaces([
+    {},
+    {eastMeters: 260, northMeters: 0},
+  ]);
+  await phone.launch({near});
+  await expect(phone.getMarkers(near.name)).toBeVisible();
+  await page.route(PINS_URL, () => {}, {times: 1});
+
+  await getButton(page, 'Zoom out').tap();
+
+  await expect(
+    page.getByRole('progressbar', {name: 'Loading places'}),
+  ).toBeVisible();
+  const retryButton = getButton(page, 'Could not load places — Retry');
+  await expect(retryButton).toBeVisible({timeout: 20_000});
+  await expect(phone.getMarkers(near.name)).toBeVisible();
+  await retryButton.tap();
+  await expect(phone.getMarkers(far.name)).toBeVisible();
+});
+
+test('a cluster zooms in, and one that cannot split opens the list', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [near] = await backend.createPlaces([
+    {name: 'Piano Terra', eastMeters: 0, northMeters: 60},
+    {name: 'Primo Piano', eastMeters: 0, northMeters: 60},
+    {name: 'Porta Accanto', eastMeters: 30, northMeters: 60},
+  ]);
+  await phone.launch({near});
+
+  await phone.getMarkers('3 places').tap();
+  await expect.poll(() => readZoom(phone)).toBeGreaterThan(17);
+  await phone.getMarkers('2 places').tap();
+
+  await expect(
+    page.getByRole('heading', {name: '2 places here'}),
+  ).toBeVisible();
+});
+
+test('a filter leaves out unknown places and survives a restart', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [stepFreeCafe] = await backend.createPlaces(THREE_CAFES);
+  await phone.launch({near: stepFreeCafe});
+  await expect(phone.getMarkers()).toHaveCount(3);
+
+  await getButton(page, 'Filters').tap();
+  await page.getByRole('checkbox', {name: 'Step-free entrance'}).tap();
+  await getButton(page, 'Show 1 place').tap();
+  await phone.restart();
+  await getButton(page, 'List 1 place').tap();
+
+  await expect(phone.getMarkers()).toHaveCount(1);
+  await expect(getRows(page)).toHaveText([/Caffè Piano/]);
+});
+
+test('single taps: the list shows only places that fit, and a row opens its card', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [stepFreeCafe] = await backend.createPlaces(THREE_CAFES);
+  const needsProfile = {
+    mobilityAid: null,
+    stepTolerance: 'none',
+    minDoorWidthCm: null,
+    needsToilet: false,
+    needsParking: false,
+  };
+  await phone.launch({near: stepFreeCafe, storage: {needsProfile}});
+
+  await getButton(page, 'List 3 places').tap();
+  await page.getByRole('checkbox', {name: 'Only places that fit'}).tap();
+  await expect(getRows(page)).toHaveText([/Caffè Piano.*Fits your needs/]);
+  await getRows(page).tap();
+
+  await expect(page.getByRole('region', {name: 'Caffè Piano'})).toBeVisible();
+});
+
+test('the list pages through every place of the viewport', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const places = await backend.createPlaces(
+    Array.from({length: 25}, (_, index) => ({
+      eastMeters: 0,
+      northMeters: 10 + index * 8,
+    })),
+  );
+  await phone.launch({near: places[0]});
+
+  await getButton(page, 'List 25 places').tap();
+  await expect(getRows(page).first()).toContainText('Caffè Prova 1');
+  await getButton(page, 'Show more').tap();
+
+  await expect(async () => {
+    await page.mouse.move(200, 600);
+    await page.mouse.wheel(0, 2000);
+    await expect(getButton(page, /^Caffè Prova 25,/)).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({timeout: 10_000});
+});
+
+test('keyboard only: the list opens a card, and the focus returns to the List button', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const place = await backend.createPlace();
+  await phone.launch({near: place});
+  const listButton = getButton(page, 'List 1 place');
+
+  await pressByKeyboard(listButton);
+  await pressByKeyboard(getRows(page));
+  await pressByKeyboard(
+    page
+      .getByRole('region', {name: place.name})
+      .getByRole('button', {name: 'Close'}),
+  );
+  await pressByKeyboard(
+    page
+      .getByRole('region', {name: '1 place here'})
+      .getByRole('button', {name: 'Close'}),
+  );
+
+  await expect(listButton).toBeFocused();
+});
+
+test('directions to the nearest accessible toilet take 3 taps', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [, nearestToilet] = await backend.createPlaces([
+    {
+      name: 'Bar Gradino',
+      tags: {amenity: 'cafe', wheelchair: 'no', 'toilets:wheelchair': 'yes'},
+      eastMeters: 0,
+      northMeters: 40,
+    },
+    {name: '', tags: PUBLIC_TOILET, eastMeters: 0, northMeters: -120},
+    {
+      name: 'Bagni del Parco',
+      tags: PUBLIC_TOILET,
+      eastMeters: 900,
+      northMeters: 0,
+    },
+  ]);
+  await phone.launch({near: nearestToilet, installedSchemes: ['waze']});
+  await expect(phone.getMarkers('Public toilet')).toBeVisible();
+
+  await getButton(page, 'Toilets').tap();
+  await getButton(page, /^Directions to/)
+    .first()
+    .tap();
+  await getButton(page, 'Waze').tap();
+
+  await expect
+    .poll(async () => (await phone.readLog()).openedUrls)
+    .toEqual([
+      expect.stringContaining(
+        `waze://?ll=${nearestToilet.lat},${nearestToilet.lng}`,
+      ),
+    ]);
+});
+
+test('offline, the last pins survive a restart and the map says why no others load', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const [near, far] = await backend.createPlaces([
+    {},
+    {eastMeters: 260, northMeters: 0},
+  ]);
+  await phone.launch({near});
+  await expect(phone.getMarkers(near.name)).toBeVisible();
+
+  await phone.update({isOnline: false});
+  await phone.restart();
+  await expect(page.getByTestId('user-dot')).toBeVisible();
+  await getButton(page, 'Zoom out').tap();
+
+  await expect(
+    page.getByText('You’re offline, so new areas can’t load'),
+  ).toBeVisible();
+  await expect(phone.getMarkers()).toHaveCount(1);
+  await phone.update({isOnline: true});
+  await expect(phone.getMarkers(far.name)).toBeVisible();
+});
