@@ -14,6 +14,7 @@ import {
 } from '@/features/storedPlaces/storedPlaces';
 
 import {useApi} from './ApiProvider';
+import {parseRequestFailure} from './errors';
 import type {Place, PublicPlace} from './generated/model';
 import {updatePlaceInLists} from './placeLists';
 import {buildPlaceReviewsKey} from './placeReviews';
@@ -46,6 +47,13 @@ export function usePlaceQuery(placeId: string | null): UseQueryResult<Place> {
             return place;
           },
   });
+}
+
+/** An unreviewed place that has left the catalog is a 404; a reviewed one is unlisted. */
+export function mayHaveClosed({data, error}: UseQueryResult<Place>): boolean {
+  return (
+    data?.isListed === false || parseRequestFailure(error).code === 'not_found'
+  );
 }
 
 /** Returns `applyPlaceUpdate`, which shows a changed place on its card, pin, rows and stored copies. */

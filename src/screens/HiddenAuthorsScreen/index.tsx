@@ -1,5 +1,32 @@
+import {useAtomValue} from 'jotai';
+import Eye from 'lucide-react-native/icons/eye';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '@/components/EmptyState';
+import {IntroducedList} from '@/components/IntroducedList';
 import {Screen} from '@/components/Screen';
+import {hiddenAuthorsAtom} from '@/features/hiddenAuthors/hiddenAuthors';
+
+import {HiddenAuthorRow} from './components/HiddenAuthorRow';
 
 export function HiddenAuthorsScreen() {
-  return <Screen />;
+  const {t} = useTranslation('card', {keyPrefix: 'hiddenAuthors'});
+  const authors = useAtomValue(hiddenAuthorsAtom);
+  return (
+    <Screen title={t('title')}>
+      <IntroducedList
+        introduction={t('introduction')}
+        data={authors}
+        keyExtractor={author => author.userId}
+        renderItem={({item}) => <HiddenAuthorRow author={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Eye}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,14 @@
+import {useAtomValue} from 'jotai';
+
+import {memberAtom} from '@/atoms/session';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+/** Returns `openReviewForm`. A visitor, or a member without a display name, goes through Sign-in. */
+export function useOpenReviewForm(): (placeId: string) => void {
+  const navigation = useAppNavigation();
+  const member = useAtomValue(memberAtom);
+  return placeId =>
+    member?.displayName
+      ? navigation.navigate('ReviewForm', {placeId})
+      : navigation.navigate('SignIn', {reviewPlaceId: placeId});
+}
