@@ -33,7 +33,7 @@ export function isRecent({navigatedAt}: RecentDestination): boolean {
 export const addDestinationAtom = atom(null, (_, set, place: PlaceSummary) => {
   set(recentDestinationsAtom, destinations =>
     [
-      {place: placeSummarySchema.parse(place), navigatedAt: Date.now()},
+      {place: v.parse(placeSummarySchema, place), navigatedAt: Date.now()},
       ...destinations.filter(entry => entry.place.id !== place.id),
     ]
       .filter(isRecent)
@@ -50,7 +50,7 @@ export const updateDestinationAtom = atom(
       set(recentDestinationsAtom, destinations =>
         destinations.map(entry =>
           entry.place.id === place.id
-            ? {...entry, place: placeSummarySchema.parse(place)}
+            ? {...entry, place: v.parse(placeSummarySchema, place)}
             : entry,
         ),
       );

@@ -15,7 +15,7 @@ export const savedPlacesAtom = createPersistedAtom<PublicPlace[]>({
 
 /** Parsing drops `ownReview`: saved places belong to the phone, not to a member. */
 function toSavedPlace(place: PublicPlace): PublicPlace {
-  return publicPlaceSchema.parse(place);
+  return v.parse(publicPlaceSchema, place);
 }
 
 export const toggleSavedPlaceAtom = atom(null, (_, set, place: PublicPlace) => {
