@@ -4,8 +4,9 @@ import {en} from '@/locales/en';
 
 type HoursWord = keyof typeof en.card.hours;
 
+/** The lookahead skips free text, such as the Italian "Su appuntamento". */
 const HOURS_WORD_PATTERN = new RegExp(
-  `\\b(${Object.keys(en.card.hours).join('|')})\\b`,
+  `\\b(${Object.keys(en.card.hours).join('|')})\\b(?! (?!off|closed)[a-z])`,
   'g',
 );
 
