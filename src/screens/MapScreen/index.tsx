@@ -11,6 +11,7 @@ import {usePins} from './hooks/usePins';
 import {useSelectedPlace} from './hooks/useSelectedPlace';
 import {MapControls} from './sections/MapControls';
 import {MapHeader} from './sections/MapHeader';
+import {PlaceCard} from './sections/PlaceCard';
 import {PlaceList} from './sections/PlaceList';
 import {PlacesMap} from './sections/PlacesMap';
 import {ToiletList} from './sections/ToiletList';
@@ -68,6 +69,16 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
       )}
       {panel?.type === 'places' && <PlaceList list={panel} {...listProps} />}
       {panel?.type === 'toilets' && <ToiletList list={panel} {...listProps} />}
+      {card && (
+        <PlaceCard
+          key={card.placeId}
+          placeId={card.placeId}
+          summary={card.summary}
+          topInset={layout.cardTopInset}
+          onHeightChange={layout.onCardHeightChange}
+          onClose={panels.closePanel}
+        />
+      )}
     </View>
   );
 }
