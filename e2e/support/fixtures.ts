@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
+import type {DeviceSettings} from '../../dev/preview/device/types';
 import {Backend} from './backend';
 import {Phone} from './phone';
 
@@ -15,20 +16,26 @@ const FOREIGN_MESSAGES = [
 ];
 
 interface Fixtures {
-  languageCode: string;
+  deviceSettings: Partial<DeviceSettings>;
   backend: Backend;
   phone: Phone;
   consoleCheck: void;
 }
 
 export const test = base.extend<Fixtures>({
-  languageCode: ['en', {option: true}],
+  deviceSettings: [{}, {option: true}],
 
   backend: ({request}, provide) => provide(new Backend(request)),
 
   // Banners repeat the app's texts, which would make locators ambiguous.
-  phone: ({page, languageCode}, provide) =>
-    provide(new Phone(page, {languageCode, areBannersVisible: false})),
+  phone: ({page, deviceSettings}, provide) =>
+    provide(
+      new Phone(page, {
+        areBannersVisible: false,
+        isBaseMapVisible: false,
+        ...deviceSettings,
+      }),
+    ),
 
   consoleCheck: [
     async ({page}, runTest) => {

@@ -135,7 +135,7 @@ export function defineScreens(
       continue;
     }
     test.describe(languageCode, () => {
-      test.use({languageCode});
+      test.use({deviceSettings: {languageCode, isBaseMapVisible: true}});
       for (const [name, reachState] of Object.entries(scenarios)) {
         test(`${feature}/${name}`, async ({page, phone, backend}) => {
           const session = await page.context().newCDPSession(page);

@@ -6,7 +6,12 @@ import type {Subscribe} from '@/adapters/subscription';
 import {STORAGE_KEYS} from './storageKeys';
 import type {DeviceLog, DeviceSettings} from './types';
 
-export const NAVIGATION_APP_SCHEMES = ['comgooglemaps', 'waze', 'citymapper'];
+export const NAVIGATION_APP_SCHEMES = [
+  'comgooglemaps',
+  'google.navigation',
+  'waze',
+  'citymapper',
+];
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   platform: 'ios',
@@ -21,6 +26,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   isCameraAllowed: true,
   installedSchemes: NAVIGATION_APP_SCHEMES,
   areBannersVisible: true,
+  isBaseMapVisible: true,
 };
 
 /** Separate from the app's store, which the device knows nothing about. */

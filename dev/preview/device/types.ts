@@ -24,6 +24,8 @@ export interface DeviceSettings {
   /** The URL schemes that an installed app handles, besides the system's own. */
   installedSchemes: string[];
   areBannersVisible: boolean;
+  /** False leaves only the markers, which saves the cost of software WebGL. Read at launch. */
+  isBaseMapVisible: boolean;
 }
 
 /** What the app has handed to the system since it launched. */

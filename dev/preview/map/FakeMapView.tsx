@@ -14,7 +14,7 @@ import {MAX_ZOOM, MIN_ZOOM, type MapViewProps} from '@/adapters/map/types';
 import {useThemeColors} from '@/theme/useTheme';
 import type {Viewport} from '@/utils/geometry';
 
-import {deviceLog} from '../device/state';
+import {deviceLog, getSettings} from '../device/state';
 import {MapOverlay} from './MapOverlay';
 import {MarkerLayer} from './MarkerLayer';
 import {
@@ -120,7 +120,9 @@ export function FakeMapView({
   }, []);
 
   useEffect(() => {
-    map?.setStyle(buildMapStyle(colors), {diff: false});
+    if (getSettings().isBaseMapVisible) {
+      map?.setStyle(buildMapStyle(colors), {diff: false});
+    }
   }, [map, colors]);
 
   useImperativeHandle(
