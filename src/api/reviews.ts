@@ -1,0 +1,85 @@
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
+
+import {memberIdAtom} from '@/atoms/session';
+
+import {useApi} from './ApiProvider';
+import {parseRequestFailure} from './errors';
+import type {MyReview, MyReviewPage, Place, Review} from './generated/model';
+import {useApplyPlaceUpdate} from './places';
+import {SESSION_QUERY_KEY} from './queryClient';
+
+export interface MyReviews {
+  /** Of the pages loaded so far, newest first. */
+  reviews: MyReview[];
+  totalCount: number;
+}
+
+function buildMyReviewsKey(memberId: string | null) {
+  return [SESSION_QUERY_KEY, memberId, 'myReviews'] as const;
+}
+
+function mergePages({pages}: InfiniteData<MyReviewPage>): MyReviews {
+  return {
+    reviews: pages.flatMap(page => page.reviews),
+    totalCount: pages[0]?.totalCount ?? 0,
+  };
+}
+
+/** Disabled for a visitor. */
+export function useMyReviewsQuery(): UseInfiniteQueryResult<MyReviews> {
+  const api = useApi();
+  const memberId = useAtomValue(memberIdAtom);
+  return useInfiniteQuery({
+    queryKey: buildMyReviewsKey(memberId),
+    enabled: memberId !== null,
+    staleTime: 0,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: MyReviewPage) => page.nextCursor,
+    queryFn: async ({pageParam, signal}) =>
+      (await api.listMyReviews({cursor: pageParam}, {signal})).data,
+    select: mergePages,
+  });
+}
+
+/** Returns `applyReviewChange`, which resolves once My reviews, if on screen, has reloaded. */
+export function useApplyReviewChange(): (place: Place) => Promise<void> {
+  const queryClient = useQueryClient();
+  const memberId = useAtomValue(memberIdAtom);
+  const applyPlaceUpdate = useApplyPlaceUpdate();
+  return place => {
+    applyPlaceUpdate(place);
+    return queryClient.invalidateQueries({
+      queryKey: buildMyReviewsKey(memberId),
+    });
+  };
+}
+
+export function useDeleteReviewMutation({
+  id,
+  placeId,
+}: Pick<Review, 'id' | 'placeId'>): UseMutationResult<Place, Error, void> {
+  const api = useApi();
+  const applyReviewChange = useApplyReviewChange();
+  return useMutation({
+    mutationFn: async () => {
+      try {
+        return (await api.deleteReview(id)).data.place;
+      } catch (error) {
+        if (parseRequestFailure(error).code !== 'not_found') {
+          throw error;
+        }
+        // An earlier attempt or another device has already deleted the review.
+        return (await api.getPlace(placeId)).data;
+      }
+    },
+    onSuccess: applyReviewChange,
+  });
+}

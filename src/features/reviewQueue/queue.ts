@@ -1,0 +1,108 @@
+import {atom, useAtomValue} from 'jotai';
+import {v4 as generateUuid} from 'uuid';
+
+import {memberIdAtom} from '@/atoms/session';
+
+import {removeDraftAtom} from './drafts';
+import type {QueuedReview, ReviewDraft} from './schemas';
+import {
+  type ReviewKey,
+  allDraftsAtom,
+  allEntriesAtom,
+  hasSameKey,
+  upsertItem,
+} from './storage';
+
+/** The signed-in member's entries, oldest first. */
+export const queuedReviewsAtom = atom(get => {
+  const memberId = get(memberIdAtom);
+  return get(allEntriesAtom).filter(entry => entry.memberId === memberId);
+});
+
+/** The upload in flight. `fraction` is between 0 and 1. */
+export const uploadProgressAtom = atom<{
+  photoId: string;
+  fraction: number;
+} | null>(null);
+
+export function useQueuedReviews(): QueuedReview[] {
+  return useAtomValue(queuedReviewsAtom);
+}
+
+export function useQueuedReview(placeId: string): QueuedReview | undefined {
+  return useQueuedReviews().find(entry => entry.place.id === placeId);
+}
+
+/** Turns a draft into an entry. An earlier entry for the place passes on its review's identity. */
+export const enqueueReviewAtom = atom(null, (get, set, draft: ReviewDraft) => {
+  const {reviewId, isPosted} =
+    get(allEntriesAtom).find(entry => hasSameKey(entry, draft)) ?? draft;
+  set(allEntriesAtom, entries =>
+    upsertItem(entries, {
+      ...draft,
+      reviewId,
+      isPosted,
+      revisionId: generateUuid(),
+      isContentSaved: false,
+      state: {type: 'pending'},
+    }),
+  );
+  set(removeDraftAtom, draft);
+});
+
+/** Does nothing when the entry has been edited or discarded since `revisionId`. */
+export const updateRevisionAtom = atom(
+  null,
+  (_, set, revisionId: string, changes: Partial<QueuedReview>) => {
+    set(allEntriesAtom, entries =>
+      entries.map(entry =>
+        entry.revisionId === revisionId ? {...entry, ...changes} : entry,
+      ),
+    );
+  },
+);
+
+/** Does nothing when the entry has been edited since `revisionId`. */
+export const removeRevisionAtom = atom(null, (_, set, revisionId: string) => {
+  set(allEntriesAtom, entries =>
+    entries.filter(entry => entry.revisionId !== revisionId),
+  );
+});
+
+/** Resolves a conflict by sending the entry as an edit of the existing review. */
+export const replaceExistingReviewAtom = atom(
+  null,
+  (_, set, {revisionId, state}: QueuedReview) => {
+    if (state.type === 'conflict') {
+      set(updateRevisionAtom, revisionId, {
+        reviewId: state.existingReviewId,
+        isPosted: true,
+        state: {type: 'pending'},
+      });
+    }
+  },
+);
+
+/** Makes every entry that waits for a backoff due now. `Retry-After` still applies. */
+export const resetBackoffAtom = atom(null, (get, set) => {
+  get(queuedReviewsAtom)
+    .filter(({state}) => state.type === 'retrying')
+    .forEach(({revisionId}) =>
+      set(updateRevisionAtom, revisionId, {state: {type: 'pending'}}),
+    );
+});
+
+/** Removes the entry and the draft of one place. */
+export const discardReviewAtom = atom(null, (_, set, key: ReviewKey) => {
+  set(allEntriesAtom, entries =>
+    entries.filter(entry => !hasSameKey(entry, key)),
+  );
+  set(removeDraftAtom, key);
+});
+
+/** For sign-out: removes the entries, drafts and photo files of `memberId`. */
+export const clearReviewQueueAtom = atom(null, (_, set, memberId: string) => {
+  const isOtherMember = (item: ReviewKey) => item.memberId !== memberId;
+  set(allEntriesAtom, entries => entries.filter(isOtherMember));
+  set(allDraftsAtom, drafts => drafts.filter(isOtherMember));
+});
