@@ -1,9 +1,9 @@
 """Web Mercator coordinates, distances, and PostgreSQL's built-in `point` type."""
 
 import math
+from collections.abc import Iterable, Sequence
 from typing import Any
 
-import shapely
 from sqlalchemy.types import UserDefinedType
 
 from varco.coordinates import Coordinates
@@ -29,8 +29,9 @@ class Point(UserDefinedType[str]):
 
 def project_to_mercator(lat: float, lng: float) -> tuple[float, float]:
     """Return (x, y) in the unit square; x grows eastward and y northward."""
-    clamped_lat = min(max(lat, -MAX_MERCATOR_LAT), MAX_MERCATOR_LAT)
-    return (lng + 180) / 360, 0.5 + math.asinh(math.tan(math.radians(clamped_lat))) / math.tau
+    if abs(lat) > MAX_MERCATOR_LAT:
+        lat = math.copysign(MAX_MERCATOR_LAT, lat)
+    return (lng + 180) / 360, 0.5 + math.asinh(math.tan(math.radians(lat))) / math.tau
 
 
 def unproject_from_mercator(x: float, y: float) -> Coordinates:
@@ -49,12 +50,12 @@ def compute_distance_m(origin: Coordinates, destination: Coordinates) -> float:
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(haversine, 1)))
 
 
-def format_mercator_points(geometry: shapely.Geometry) -> str:
-    """Return the vertices as `(x,y),(x,y)` in Mercator metres, for a PostgreSQL path or polygon.
+def format_mercator_points(points: Iterable[Sequence[float]]) -> str:
+    """Return [lng, lat] `points` as `(x,y),(x,y)` in Mercator metres, for a path or polygon.
 
     PostgreSQL compares those types with a tolerance of 1e-6, which is 40 m of the unit square.
     """
-    points = (
-        project_to_mercator(lat, lng) for lng, lat in shapely.get_coordinates(geometry).tolist()
+    positions = [project_to_mercator(lat, lng) for lng, lat in points]
+    return ",".join(
+        [f"({int(x * EQUATOR_LENGTH_M)},{int(y * EQUATOR_LENGTH_M)})" for x, y in positions]
     )
-    return ",".join(f"({int(x * EQUATOR_LENGTH_M)},{int(y * EQUATOR_LENGTH_M)})" for x, y in points)

@@ -7,7 +7,7 @@ from typing import Any, NamedTuple
 
 import osmium
 import shapely
-from osmium.filter import IdFilter, InvertFilter, KeyFilter, TagFilter
+from osmium.filter import GeoInterfaceFilter, IdFilter, InvertFilter, KeyFilter, TagFilter
 from osmium.osm import NODE, RELATION, WAY
 
 from varco.catalog.errors import CatalogImportError
@@ -18,6 +18,8 @@ AREA_RELATION_TYPES = frozenset({"multipolygon", "boundary", "site", "building"}
 MUNICIPALITY_ADMIN_LEVEL = "8"
 
 Tags = dict[str, str]
+# Positions as [lng, lat].
+Points = list[list[float]]
 
 
 class OsmObject(NamedTuple):
@@ -25,8 +27,10 @@ class OsmObject(NamedTuple):
     tags: Tags
     lat: float
     lng: float
-    # None for a node. A polygon when the outline closes, otherwise what the extract has of it.
-    geometry: shapely.Geometry | None
+    # Empty for a node. A way's nodes, as far as the extract has them. A relation's convex hull.
+    outline: Points
+    # What the object encloses, if a ring closes.
+    area: shapely.Geometry | None
     edit_date: date | None
 
 
@@ -49,7 +53,6 @@ class OsmReader:
         )
         self._location_handler = osmium.NodeLocationsForWays(self._locations)
         self._location_handler.ignore_errors()
-        self._wkb_factory = osmium.geom.WKBFactory()
 
     def read_objects(self) -> Iterator[OsmObject]:
         try:
@@ -72,45 +75,48 @@ class OsmReader:
             yield from osmium.OsmFileIterator(reader, *handlers)
 
     def _read_nodes(self) -> Iterator[OsmObject]:
-        for node in self._iterate(NODE, self._location_handler, _build_relevance_filter()):
-            location = node.location
-            if location.valid():
-                tags = dict(node.tags)
-                edit_date = _get_edit_date(node, tags)
-                yield OsmObject(
-                    f"osm:n{node.id}", tags, location.lat, location.lon, None, edit_date
-                )
+        # GeoInterfaceFilter builds the tags and coordinates natively, at a third of the cost.
+        handlers = (self._location_handler, _build_relevance_filter(), GeoInterfaceFilter())
+        for node in self._iterate(NODE, *handlers):
+            feature = node.__geo_interface__
+            tags = feature["properties"]
+            lng, lat = feature["geometry"]["coordinates"]
+            yield OsmObject(f"osm:n{node.id}", tags, lat, lng, [], None, _get_edit_date(node, tags))
 
     def _read_ways(self) -> Iterator[OsmObject]:
-        for way in self._iterate(WAY, _build_relevance_filter(), self._location_handler):
-            geometry = self._build_way_geometry(way)
-            if geometry is None:
-                continue
-            tags = dict(way.tags)
-            if way.is_closed() and "highway" not in tags:
-                geometry = _build_area([geometry])
-            yield _locate_object(f"osm:w{way.id}", tags, geometry, _get_edit_date(way, tags))
+        for way, tags, points in self._iterate_ways(_build_relevance_filter()):
+            is_area = len(points) > 3 and points[0] == points[-1] and "highway" not in tags
+            area = shapely.polygons(points) if is_area else None
+            lat, lng = _find_inner_point(area) if area else _find_middle_point(points)
+            edit_date = _get_edit_date(way, tags)
+            yield OsmObject(f"osm:w{way.id}", tags, lat, lng, points, area, edit_date)
+
+    def _iterate_ways(self, way_filter: Any) -> Iterator[tuple[osmium.osm.Way, Tags, Points]]:
+        geo_filter = GeoInterfaceFilter(drop_invalid_geometries=False)
+        for way in self._iterate(WAY, way_filter, self._location_handler, geo_filter):
+            if feature := getattr(way, "__geo_interface__", None):
+                yield way, feature["properties"], feature["geometry"]["coordinates"]
+            # A clipped extract may have too few of the way's nodes for a line.
+            elif points := [[node.lon, node.lat] for node in way.nodes if node.location.valid()]:
+                yield way, dict(way.tags), points
 
     def _read_relations(self) -> Iterator[OsmObject]:
         relations = list(self._read_area_relations())
         way_filter = IdFilter(
             {way_id for item in relations for way_id in item.outer_way_ids + item.inner_way_ids}
         )
-        way_geometries = {
-            way.id: self._build_way_geometry(way)
-            for way in self._iterate(WAY, way_filter, self._location_handler)
+        lines = {
+            way.id: shapely.linestrings(points) if len(points) > 1 else shapely.Point(points[0])
+            for way, _, points in self._iterate_ways(way_filter)
         }
         for relation in relations:
-            members = list(map(way_geometries.get, relation.outer_way_ids))
+            members = list(map(lines.get, relation.outer_way_ids))
             # Without its complete outer ring, a hole would be taken for the area.
-            if all(isinstance(member, shapely.LineString) for member in members):
-                members += map(way_geometries.get, relation.inner_way_ids)
+            if all(members):
+                members += map(lines.get, relation.inner_way_ids)
             members += map(self._find_node_point, relation.node_ids)
-            if parts := [member for member in members if member is not None]:
-                geometry = _build_area(parts)
-                yield _locate_object(
-                    relation.provider_id, relation.tags, geometry, relation.edit_date
-                )
+            if parts := list(filter(None, members)):
+                yield _assemble_relation(relation, parts)
 
     def _read_area_relations(self) -> Iterator[Relation]:
         for relation in self._iterate(RELATION, _build_relevance_filter()):
@@ -129,14 +135,6 @@ class OsmReader:
                 inner_way_ids=[way.ref for way in ways if way.role == "inner"],
                 edit_date=_get_edit_date(relation, tags),
             )
-
-    def _build_way_geometry(self, way: osmium.osm.Way) -> shapely.Geometry | None:
-        try:
-            return shapely.from_wkb(self._wkb_factory.create_linestring(way))
-        except (osmium.InvalidLocationError, RuntimeError):
-            # A clipped extract lacks some of the way's nodes.
-            points = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
-            return shapely.MultiPoint(points) if points else None
 
     def _find_node_point(self, node_id: int) -> shapely.Point | None:
         try:
@@ -160,23 +158,27 @@ def _build_relevance_filter() -> Any:
     )
 
 
-def _build_area(parts: list[shapely.Geometry]) -> shapely.Geometry:
-    """Return the polygons that `parts` enclose, or `parts` themselves if no ring closes."""
+def _assemble_relation(relation: Relation, parts: list[shapely.Geometry]) -> OsmObject:
     # The union splits lines where they cross, which `build_area` requires.
     linework = shapely.union_all(parts)
-    area = shapely.build_area(linework)
-    return linework if area.is_empty else area
+    area = shapely.build_area(linework) or None
+    lat, lng = _find_inner_point(area or linework)
+    hull = shapely.get_coordinates(linework.convex_hull).tolist()
+    return OsmObject(relation.provider_id, relation.tags, lat, lng, hull, area, relation.edit_date)
 
 
-def _locate_object(
-    provider_id: str, tags: Tags, geometry: shapely.Geometry, edit_date: date | None
-) -> OsmObject:
-    """Position the object at its centroid, or on its geometry if the centroid lies outside."""
-    point = shapely.centroid(geometry)
-    if not shapely.intersects(geometry, point):
-        point = shapely.point_on_surface(geometry)
-    lng, lat = shapely.get_coordinates(point)[0].tolist()
-    return OsmObject(provider_id, tags, round(lat, 7), round(lng, 7), geometry, edit_date)
+def _find_inner_point(geometry: shapely.Geometry) -> tuple[float, float]:
+    """Return (lat, lng) of the centroid, or of a point on `geometry` if that lies outside."""
+    lng, lat = shapely.get_coordinates(shapely.centroid(geometry))[0].tolist()
+    if not shapely.intersects_xy(geometry, lng, lat):
+        lng, lat = shapely.get_coordinates(shapely.point_on_surface(geometry))[0].tolist()
+    return round(lat, 7), round(lng, 7)
+
+
+def _find_middle_point(points: Points) -> tuple[float, float]:
+    """Return (lat, lng) of the middle node, or halfway between the two middle nodes."""
+    first, second = points[(len(points) - 1) // 2], points[len(points) // 2]
+    return round((first[1] + second[1]) / 2, 7), round((first[0] + second[0]) / 2, 7)
 
 
 def _get_edit_date(osm_object: osmium.osm.OSMObject[Any], tags: Tags) -> date | None:

@@ -17,7 +17,7 @@ PARSED_COLUMNS = (
     "lng",
     "town_name",
     "street_address",
-    "hull",
+    "outline",
     *PlaceColumns._fields,
 )
 
@@ -27,11 +27,11 @@ INHERITED_COLUMNS = (
     *(name for name in PlaceColumns._fields if name not in ("category", "subcategory")),
 )
 
-# `position` and `hull` are in Mercator metres; `scale` is Mercator metres per metre.
+# `position` and `outline` are in Mercator metres; `scale` is Mercator metres per metre.
 CREATE_PARSED_PLACES_SQL = f"""
 CREATE TEMPORARY TABLE parsed_place (
     id uuid, provider_place_id text, name text, alternative_names text[], lat float, lng float,
-    town_name text, street_address text, hull polygon, category text, subcategory text, phone text,
+    town_name text, street_address text, outline polygon, category text, subcategory text, phone text,
     website text, opening_hours text, level text, toilet_access text, has_toilet_fee boolean,
     osm_wheelchair text, osm_toilets_wheelchair text, osm_date date,
     position point GENERATED ALWAYS AS ({MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)) STORED,
@@ -55,15 +55,15 @@ WITH pair AS (
     FROM parsed_place AS area, LATERAL (
         SELECT id FROM parsed_place AS node
         WHERE node.position <@ box(
-                  (box(area.hull))[0] + point(1, 1) * point(:distance_m * area.scale, 0),
-                  (box(area.hull))[1] - point(1, 1) * point(:distance_m * area.scale, 0))
-          AND node.hull IS NULL AND node.category = area.category
+                  (box(area.outline))[0] + point(1, 1) * point(:distance_m * area.scale, 0),
+                  (box(area.outline))[1] - point(1, 1) * point(:distance_m * area.scale, 0))
+          AND node.outline IS NULL AND node.category = area.category
           AND lower(translate(node.name, '’', ''''))
               IS NOT DISTINCT FROM lower(translate(area.name, '’', ''''))
-          AND node.position <-> area.hull <= :distance_m * area.scale
-        ORDER BY node.position <-> area.hull, id LIMIT 1
+          AND node.position <-> area.outline <= :distance_m * area.scale
+        ORDER BY node.position <-> area.outline, id LIMIT 1
     ) AS node
-    WHERE area.hull IS NOT NULL
+    WHERE area.outline IS NOT NULL
 ), removed AS (
     DELETE FROM parsed_place USING pair
     WHERE id = CASE WHEN NOT is_area_reviewed THEN area_id WHEN NOT is_node_reviewed THEN node_id END

@@ -1,12 +1,11 @@
 """Turns OpenStreetMap objects into catalog records, which wait on disk until towns are known."""
 
+import math
 import pickle
 from collections.abc import Iterable, Iterator
 from datetime import date
 from pathlib import Path
 from typing import Generic, NamedTuple, TypeVar
-
-import shapely
 
 from varco.catalog import tags as tag_values
 from varco.catalog.bulk import BATCH_SIZE
@@ -17,11 +16,40 @@ from varco.catalog.tags import get_first_value, get_keyword, get_text
 from varco.catalog.towns import TOWN_KINDS, Town, TownLocator
 
 STREET_TYPES = frozenset(
-    ["motorway", "trunk", "primary", "secondary", "tertiary", "unclassified", "residential", "living_street", "pedestrian", "service", "road", "track", "footway", "path", "cycleway", "steps"]
+    [
+        "motorway",
+        "trunk",
+        "primary",
+        "secondary",
+        "tertiary",
+        "unclassified",
+        "residential",
+        "living_street",
+        "pedestrian",
+        "service",
+        "road",
+        "track",
+        "footway",
+        "path",
+        "cycleway",
+        "steps",
+    ]
 )
 # A named object needs one of these keys, and none of the excluded ones.
 NAMED_OBJECT_KEYS = frozenset(
-    ["amenity", "building", "craft", "historic", "landuse", "leisure", "man_made", "natural", "office", "place", "tourism"]
+    [
+        "amenity",
+        "building",
+        "craft",
+        "historic",
+        "landuse",
+        "leisure",
+        "man_made",
+        "natural",
+        "office",
+        "place",
+        "tourism",
+    ]
 )
 EXCLUDED_OBJECT_KEYS = frozenset(
     ["highway", "information", "power", "public_transport", "railway", "route", "waterway"]
@@ -64,6 +92,7 @@ class AddressRecord(NamedTuple):
 
 class SegmentRecord(NamedTuple):
     record: Record
+    # From end to end, in degrees.
     length: float
     mercator_points: str
 
@@ -72,8 +101,8 @@ class PlaceRecord(NamedTuple):
     record: Record
     provider_id: str
     street_address: str | None
-    # The convex hull of a way or relation.
-    mercator_points: str | None
+    # Empty for a node.
+    mercator_points: str
     columns: PlaceColumns
 
 
@@ -151,7 +180,7 @@ class Extract:
     def _add_geography(
         self, osm_object: OsmObject, record: Record, name: str, is_place: bool
     ) -> None:
-        tags, geometry = osm_object.tags, osm_object.geometry
+        tags, outline = osm_object.tags, osm_object.outline
         if tags.get("place") in TOWN_KINDS or is_municipality(tags):
             town = Town(
                 name,
@@ -161,10 +190,14 @@ class Extract:
                 record.lat,
                 record.lng,
             )
-            self.town_locator.add_town(town, geometry if is_municipality(tags) else None)
-        elif tags.get("place") == "square" or (geometry and tags.get("highway") in STREET_TYPES):
-            shape = geometry or shapely.Point(record.lng, record.lat)
-            self.segments.append(SegmentRecord(record, shape.length, format_mercator_points(shape)))
+            if is_municipality(tags) and outline:
+                self.town_locator.add_municipality(town, osm_object.area)
+            else:
+                self.town_locator.add_town(town)
+        elif tags.get("place") == "square" or (outline and tags.get("highway") in STREET_TYPES):
+            points = outline or [[record.lng, record.lat]]
+            length = math.dist(points[0], points[-1])
+            self.segments.append(SegmentRecord(record, length, format_mercator_points(points)))
         elif not is_place and _is_named_object(tags):
             self.named_objects.append(record)
 
@@ -180,7 +213,7 @@ def _is_named_object(tags: Tags) -> bool:
 def _build_place(
     osm_object: OsmObject, record: Record, subcategory: Subcategory, street_address: str | None
 ) -> PlaceRecord:
-    tags, geometry = osm_object.tags, osm_object.geometry
+    tags = osm_object.tags
     is_public_toilet = subcategory is Subcategory.PUBLIC_TOILET
     columns = PlaceColumns(
         category=CATEGORY_BY_SUBCATEGORY[subcategory],
@@ -195,5 +228,5 @@ def _build_place(
         osm_toilets_wheelchair=get_keyword(tags, "toilets:wheelchair"),
         osm_date=tag_values.parse_check_date(tags) or osm_object.edit_date,
     )
-    hull = format_mercator_points(geometry.convex_hull) if geometry else None
-    return PlaceRecord(record, osm_object.provider_id, street_address, hull, columns)
+    outline = format_mercator_points(osm_object.outline)
+    return PlaceRecord(record, osm_object.provider_id, street_address, outline, columns)

@@ -1,6 +1,8 @@
 """Imports an OpenStreetMap extract as one region of the catalog."""
 
-from collections.abc import Callable, Iterable
+import gc
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
@@ -20,6 +22,7 @@ from varco.extensions import db
 from varco.search.indexing import index_region_addresses
 from varco.transactions import commit_transaction
 
+GC_THRESHOLD = 500_000
 FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
 
 # The table lock queues imports behind each other; nothing else writes to catalog_region.
@@ -64,7 +67,7 @@ def import_catalog(
     region_name = derive_region_name(path) if region_name is None else region_name.strip()
     if not region_name:
         raise CatalogImportError("The region name must not be blank")
-    with TemporaryDirectory(prefix="varco-import-") as directory_name:
+    with _defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
         directory = Path(directory_name)
         objects = OsmReader(path.absolute(), directory).read_objects()
         extract = Extract(progress.track_objects(objects), directory)
@@ -85,6 +88,17 @@ def derive_region_name(path: Path) -> str:
     while path.suffix in FILE_SUFFIXES:
         path = path.with_suffix("")
     return path.name
+
+
+@contextmanager
+def _defer_garbage_collection() -> Iterator[None]:
+    """At the default threshold, rescanning the acyclic batches takes a quarter of the time."""
+    thresholds = gc.get_threshold()
+    gc.set_threshold(GC_THRESHOLD)
+    try:
+        yield
+    finally:
+        gc.set_threshold(*thresholds)
 
 
 def _validate_file(path: Path) -> None:

@@ -4,9 +4,13 @@ import re
 import unicodedata
 from collections.abc import Mapping
 from datetime import date
+from functools import lru_cache
 from urllib.parse import urlsplit
 
 from varco.catalog.models import ToiletAccess
+
+# Neighbouring objects repeat the same street and town names.
+TEXT_CACHE_SIZE = 10_000
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 ALTERNATIVE_NAME_KEY_PATTERN = re.compile(
@@ -29,6 +33,7 @@ TOILET_ACCESS_BY_VALUE = {
 }
 
 
+@lru_cache(TEXT_CACHE_SIZE)
 def clean_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", CONTROL_CHARACTER_PATTERN.sub(" ", text)).split())
 
@@ -53,14 +58,19 @@ def get_keyword(tags: Mapping[str, str], key: str) -> str | None:
 def list_alternative_names(
     tags: Mapping[str, str], name: str | None, key_pattern: re.Pattern[str]
 ) -> list[str]:
-    names = {
-        clean_text(value)
-        for key in filter(key_pattern.fullmatch, tags)
-        for value in tags[key].split(";")
-    }
+    keys = _select_keys(tuple(tags), key_pattern)
+    if not keys:
+        return []
+    names = {clean_text(value) for key in keys for value in tags[key].split(";")}
     return sorted(names - {"", name})
 
 
+@lru_cache(TEXT_CACHE_SIZE)
+def _select_keys(keys: tuple[str, ...], key_pattern: re.Pattern[str]) -> list[str]:
+    return list(filter(key_pattern.fullmatch, keys))
+
+
+@lru_cache(TEXT_CACHE_SIZE)
 def build_name_key(name: str) -> str:
     """Return a key that ignores letter case, apostrophe style and the order of two languages."""
     return " - ".join(sorted(split_name_keys(name)))

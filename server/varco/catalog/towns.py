@@ -46,7 +46,7 @@ class Town:
 
 
 class TownLocator:
-    """Call `add_town` and `add_city_tag`, then `build_indexes` once, then `find_town`."""
+    """Call the `add_` methods, then `build_indexes` once, then `find_town`."""
 
     def __init__(self) -> None:
         self.towns: list[Town] = []
@@ -58,17 +58,21 @@ class TownLocator:
         self._list_boundaries = cache(self._list_boundaries_of_cell)
         self._estimate_town = cache(self._estimate_town_of_cell)
 
-    def add_town(self, town: Town, boundary: shapely.Geometry | None) -> None:
-        """Add a settlement, a district or, with `boundary`, a municipality. Add nodes first."""
-        max_distance_m = MAX_NAMESAKE_DISTANCE_M if boundary else MAX_DUPLICATE_DISTANCE_M
-        known_town = self._find_named_town(town.name, town.lat, town.lng, max_distance_m)
-        is_closed = isinstance(boundary, shapely.Polygon | shapely.MultiPolygon)
-        if boundary and is_closed:
-            shapely.prepare(boundary)
-            self._boundaries.append((known_town or town, boundary))
-        # The centre of a clipped boundary says nothing about where its town is.
-        if known_town is None and (is_closed or not boundary):
+    def add_town(self, town: Town) -> None:
+        """Add a settlement or a district. Of a node and its area, the first one added remains."""
+        if not self._find_named_town(town.name, town.lat, town.lng, MAX_DUPLICATE_DISTANCE_M):
             self._register_town(town)
+
+    def add_municipality(self, town: Town, boundary: shapely.Geometry | None) -> None:
+        """Give `boundary` to the settlement of the same name, which was added before, if any."""
+        # What remains of a clipped boundary says nothing about where its town is.
+        if boundary is None:
+            return
+        namesake = self._find_named_town(town.name, town.lat, town.lng, MAX_NAMESAKE_DISTANCE_M)
+        if namesake is None:
+            self._register_town(town)
+        shapely.prepare(boundary)
+        self._boundaries.append((namesake or town, boundary))
 
     def add_city_tag(self, city_tag: str, lat: float, lng: float) -> None:
         self._city_tag_counts[city_tag, _get_cell(lat, lng)] += 1
