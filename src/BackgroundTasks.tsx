@@ -1,3 +1,4 @@
+import {useMemberRefresh} from '@/features/account/useMemberRefresh';
 import {useNavigationAppSync} from '@/features/directions/useNavigationAppSync';
 import {useLivePlaceUpdates} from '@/features/liveUpdates/useLivePlaceUpdates';
 import {useLocationTracking} from '@/features/location/useLocationTracking';
@@ -7,6 +8,7 @@ import {useReviewQueueSync} from '@/features/reviewQueue/useReviewQueueSync';
 /** Work that continues on every screen. It renders nothing, so its updates re-render nothing else. */
 export function BackgroundTasks() {
   useLocationTracking();
+  useMemberRefresh();
   useReviewQueueSync();
   useNotificationSync();
   useLivePlaceUpdates();

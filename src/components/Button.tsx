@@ -12,6 +12,10 @@ const VARIANTS = {
   secondary: {background: 'bg-primary-soft', foreground: 'primary'},
   neutral: {background: 'bg-surface-muted', foreground: 'text'},
   destructive: {background: 'bg-negative', foreground: 'surface'},
+  destructiveSecondary: {
+    background: 'bg-negative-soft',
+    foreground: 'negative',
+  },
   text: {background: 'bg-transparent', foreground: 'primary'},
   destructiveText: {background: 'bg-transparent', foreground: 'negative'},
 } satisfies Record<string, {background: string; foreground: ColorName}>;

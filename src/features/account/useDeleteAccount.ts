@@ -1,0 +1,27 @@
+import {
+  type UseMutationResult,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useSetAtom} from 'jotai';
+
+import {useApi} from '@/api/ApiProvider';
+import {SESSION_QUERY_KEY} from '@/api/queryClient';
+
+import {forgetMemberAtom} from './forgetMember';
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const forgetMember = useSetAtom(forgetMemberAtom);
+  return useMutation({
+    mutationFn: async () => {
+      await api.deleteMe();
+      await forgetMember();
+      // Pins and rows still count the deleted reviews.
+      void queryClient.invalidateQueries({
+        predicate: query => query.queryKey[0] !== SESSION_QUERY_KEY,
+      });
+    },
+  });
+}
