@@ -1,6 +1,7 @@
 import {
   type Answer,
   Feature,
+  type Notification,
   type Place,
   type Review,
   type User,
@@ -119,6 +120,22 @@ export function buildReview(overrides: Partial<Review> = {}): Review {
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     photos: [],
+    ...overrides,
+  };
+}
+
+/** Returns an unread badge notification for the default place, sent just now. */
+export function buildNotification(
+  overrides: Partial<Notification> = {},
+): Notification {
+  return {
+    id: '00000000-0000-4000-8000-0000000000c1',
+    type: 'badgeAwarded',
+    placeId: PLACE_ID,
+    placeName: 'Caffè del Portico',
+    body: 'Text in the language of the last sign-in',
+    sentAt: new Date().toISOString(),
+    readAt: null,
     ...overrides,
   };
 }

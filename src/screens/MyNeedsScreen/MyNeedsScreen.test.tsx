@@ -1,14 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   INITIAL_NEEDS,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
+import {pressButton, pressControl} from '@/testing/actions';
 import {renderScreen} from '@/testing/render';
-
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, {name}));
-}
 
 it('pre-fills the door width from the mobility aid', async () => {
   await renderScreen('MyNeeds');
@@ -24,7 +21,7 @@ it('saves a visitor’s answers, including changes to pre-filled ones', async ()
   await pressControl('radio', /^Any/);
   await pressControl('switch', 'I need an accessible toilet');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(store.get(needsProfileAtom)).toEqual({
     mobilityAid: 'powerWheelchair',
@@ -39,9 +36,9 @@ it('clears the profile after a confirmation', async () => {
   const {store} = await renderScreen('MyNeeds', {
     initializeStore: appStore => appStore.set(needsProfileAtom, INITIAL_NEEDS),
   });
-  await pressControl('button', 'Clear my answers');
+  await pressButton('Clear my answers');
 
-  await pressControl('button', 'Clear answers');
+  await pressButton('Clear answers');
 
   expect(store.get(needsProfileAtom)).toBeNull();
 });

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {useSignOut} from '@/features/account/useSignOut';
-import {useQueuedReviews} from '@/features/reviewQueue/useQueuedReviews';
+import {useQueuedReviews} from '@/features/reviewQueue/queue';
 
 export function SignOutSheet({onCancel}: {onCancel: () => void}) {
   const {t} = useTranslation('profile');
