@@ -63,6 +63,6 @@ class SmtpMailer:
                         sender=self._sender,
                     )
                 )
-        except OSError as error:
+        except (OSError, UnicodeError) as error:
             # Only the exception's type is kept: an SMTP reply can quote the recipient's address.
             raise MailError(type(error).__name__) from None

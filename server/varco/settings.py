@@ -2,13 +2,16 @@
 
 import os
 from collections.abc import Mapping
+from pathlib import Path
 from typing import Any
 
 from dotenv import load_dotenv
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 Settings = Mapping[str, Any]
 
+DOTENV_PATH = Path(__file__).parent.parent / ".env"
 MIN_SECRET_KEY_BYTES = 32
 REDIS_TIMEOUT_SECONDS = 1
 
@@ -52,7 +55,7 @@ class SettingsError(SystemExit):
 
 def load_settings() -> Settings:
     """Read the production settings from the environment and from `server/.env`."""
-    load_dotenv()
+    load_dotenv(DOTENV_PATH)
     return parse_environment(os.environ)
 
 
@@ -83,9 +86,14 @@ def parse_environment(environment: Mapping[str, str]) -> Settings:
 
 def parse_database_url(database_url: str | URL) -> URL:
     """Select psycopg2, since SQLAlchemy maps a plain `postgresql://` URL to psycopg 3."""
-    if isinstance(database_url, str) and not database_url.startswith("postgres"):
-        raise SettingsError("DATABASE_URL must start with postgresql://")
-    return make_url(database_url).set(drivername="postgresql+psycopg2")
+    error = SettingsError("DATABASE_URL must have the form postgresql://USER@HOST:PORT/NAME")
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError):
+        raise error from None
+    if url.get_backend_name() not in ("postgresql", "postgres"):
+        raise error
+    return url.set(drivername="postgresql+psycopg2")
 
 
 def _parse_integer(name: str, value: str) -> int:

@@ -1,0 +1,64 @@
+import socket
+
+import pytest
+
+from dev.server.settings import build_dev_settings
+from tests.conftest import create_fake_adapters
+from varco import create_app
+
+
+def post_raw_body(client, body):
+    return client.post("/auth/request", data=body, content_type="application/json")
+
+
+def test_unknown_path_has_the_error_shape(client):
+    response = client.get("/unknown")
+
+    assert (response.json["code"], set(response.json)) == ("not_found", {"code", "message"})
+
+
+def test_wrong_method_keeps_the_allow_header(client):
+    response = client.post("/health")
+
+    assert (response.json["code"], "GET" in response.allow) == ("method_not_allowed", True)
+
+
+@pytest.mark.parametrize(
+    "body",
+    ['{"email":', b"\xff", "[" * 30_000, "9" * 5_000],
+    ids=["truncated", "not UTF-8", "deeply nested", "huge number"],
+)
+def test_unparsable_body_is_a_400(client, body):
+    response = post_raw_body(client, body)
+
+    assert (response.status_code, response.json["code"]) == (400, "bad_request")
+
+
+@pytest.mark.parametrize("body", ["", "[]", "null", '{"\\ud800": 1}'])
+def test_body_without_the_expected_object_is_a_422(client, body):
+    assert post_raw_body(client, body).json["code"] == "validation_failed"
+
+
+def test_body_over_64_kib_is_a_413(client):
+    response = client.post("/auth/request", json={"email": "a" * 64 * 1024})
+
+    assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
+
+
+def test_errors_of_a_list_field_are_flat(client):
+    response = client.get("/places?bbox=11,45,12,46&feature=ramp&feature=pool")
+
+    [message] = response.json["errors"]["feature"]
+    assert message.startswith("Must be one of")
+
+
+def test_unreachable_database_is_a_503(tmp_path):
+    # A socket that is bound but not listening refuses connections.
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        database_url = f"postgresql://127.0.0.1:{closed_socket.getsockname()[1]}/varco"
+        app = create_app(build_dev_settings(database_url), create_fake_adapters(tmp_path))
+
+        response = app.test_client().get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
