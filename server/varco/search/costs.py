@@ -37,7 +37,12 @@ MAX_OMITTED = 1.0
 
 OTHER_SPACING = 0.15
 WORD_ORDER = 0.25
-ALTERNATIVE_NAME = 0.1
+# Another language is as good as the first for a street or a town; a place's may be only its brand.
+ALTERNATIVE_ADDRESS_NAME = 0.05
+ALTERNATIVE_NAME = 0.3
+# "Via Ospedale" for "ospedale", and a shop called "Via Roma" for "via roma".
+KIND_AS_NAME = 0.8
+STREET_AS_PLACE = 0.15
 
 # Words read as something other than the name.
 KIND_WITH_NAME = 0.5
@@ -52,7 +57,8 @@ UNKNOWN_HOUSE_NUMBER = 0.9
 
 # What the entry is.
 NAMED_OBJECT = 0.3
-TOWN = -0.2
+MUNICIPALITY = -0.2
+DISTRICT = 0.25
 MAJOR_PLACE = -0.15
 
 # Inside a named town, the distance from its centre matters little.
@@ -60,9 +66,11 @@ TOWN_CENTRE_DISTANCE_WEIGHT = 0.3
 
 # A cheapest suggestion above this starts the pass that corrects typos.
 GOOD_MATCH = 1.7
-# A match is dropped when its cost without distance exceeds this, or the best one's by the margin.
+# A match is dropped when its cost without distance exceeds this, or either cost exceeds the
+# best match's by its margin.
 MAX_TEXT_COST = 3.6
 TEXT_COST_MARGIN = 1.1
+TOTAL_COST_MARGIN = 2.7
 
 
 def compute_distance_cost(

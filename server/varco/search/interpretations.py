@@ -6,15 +6,22 @@ looks up every interpretation and lets the costs decide.
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from itertools import islice, pairwise
 
 from varco.catalog.categories import Subcategory
 from varco.search import costs
-from varco.search.kind_phrases import KIND_WORDS, MAX_PHRASE_LENGTH, match_kind_phrase
+from varco.search.kind_phrases import (
+    KIND_WORDS,
+    KINDS_BY_PHRASE,
+    MAX_PHRASE_LENGTH,
+    match_kind_phrase,
+)
 from varco.search.lexicon import HOUSE_NUMBER_MARKERS, HOUSE_NUMBER_SUFFIXES
-from varco.search.terms import Term
+from varco.search.terms import Term, build_term, is_generic
 from varco.search.towns import TownMatch
 
-MAX_INTERPRETATION_COUNT = 16
+MAX_INTERPRETATION_COUNT = 12
+MAX_HOUSE_NUMBER_COUNT = 4
 POSTCODE_LENGTHS = range(4, 7)
 MAX_PROVINCE_CODE_LENGTH = 2
 
@@ -32,50 +39,54 @@ class Interpretation:
 
 
 def list_interpretations(terms: list[Term], towns: list[TownMatch]) -> list[Interpretation]:
-    literal = Interpretation(tuple(terms))
-    found = [literal]
-    found += list(_extract_house_number(literal))
+    """Return the likeliest interpretations. The first reads all of `terms` as a name."""
+    found = [Interpretation(tuple(terms))]
+    found += islice(_extract_house_number(found[0]), MAX_HOUSE_NUMBER_COUNT)
     found += [result for base in found for town in towns for result in _extract_town(base, town)]
     found += [result for base in found for result in _extract_street(base)]
     found += [result for base in found for result in _extract_kind(base)]
+    literal, *others = map(_penalize_kind_as_name, found)
     # "via" alone, beside a number or a town, would match every street.
-    others = [
-        replace(other, requires_whole_name=_is_generic(other.name_terms)) for other in found[1:]
-    ]
-    return _select_cheapest([literal, *others])
+    others = [replace(other, requires_whole_name=is_generic(other.name_terms)) for other in others]
+    return [literal, *_select_cheapest(others)]
 
 
 def list_street_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
     """Allow for a wrong street type, or a given name that the stored street name lacks."""
-    return _select_cheapest(
-        [
-            replace(
-                _ignore_term(base, term),
-                is_street_only=True,
-                requires_whole_name=not term.is_street_type,
-            )
-            for base in bases
-            if base.name_terms and base.name_terms[0].is_street_type and not base.street_terms
-            for term in base.name_terms[:-1]
-            if not term.is_optional and not term.is_number and not _is_generic(base.name_terms[-1:])
-        ]
-    )
+    found = []
+    for base in bases:
+        terms = base.name_terms
+        if not terms or not terms[0].is_street_type or terms[-1].is_generic or base.street_terms:
+            continue
+        for term, following in pairwise(terms):
+            if following.position == term.position + 1 and not (term.is_optional or term.is_number):
+                relaxed = _ignore_term(base, term)
+                found.append(
+                    replace(
+                        relaxed, is_street_only=True, requires_whole_name=not term.is_street_type
+                    )
+                )
+    return _select_cheapest(found)
 
 
 def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
-    """Allow for one word that belongs to nothing, or a place's street without its type."""
+    """Allow for a stray space, a place's street without its type, or a word too many."""
     found = []
     for base in bases:
-        if (
-            len(base.name_terms) + bool(base.subcategories) > 1
-            and not base.is_street_only
-            and not base.street_terms
+        terms = base.name_terms
+        found += [_join_terms(base, index) for index in range(len(terms) - 1)]
+        if len(terms) + bool(base.subcategories) > 1 and not (
+            base.is_street_only or base.street_terms
         ):
-            found.append(_split_street(base, len(base.name_terms) - 1))
-        for term in base.name_terms:
-            relaxed = replace(_ignore_term(base, term), requires_whole_name=True)
-            if not term.is_optional and any(map(_is_distinctive, relaxed.name_terms)):
-                found.append(relaxed)
+            found.append(_split_street(base, len(terms) - 1))
+        for index, term in enumerate(terms):
+            relaxed = _ignore_term(base, term)
+            is_street_name = index > 0 and terms[index - 1].is_street_type
+            if not (term.is_optional or is_street_name) and any(
+                map(_is_distinctive, relaxed.name_terms)
+            ):
+                is_one_word = sum(not other.is_generic for other in relaxed.name_terms) == 1
+                found.append(replace(relaxed, requires_whole_name=is_one_word))
     return _select_cheapest(found)
 
 
@@ -119,7 +130,7 @@ def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretat
 def _extract_street(base: Interpretation) -> Iterator[Interpretation]:
     """Read "farmacia via roma" as a place on a street."""
     for index, term in enumerate(base.name_terms[:-1]):
-        if term.is_street_type and not _is_generic(base.name_terms[:index] or (term,)):
+        if term.is_street_type and not is_generic(base.name_terms[:index] or (term,)):
             yield _split_street(base, index)
             return
 
@@ -155,6 +166,23 @@ def _extract_kind(base: Interpretation) -> Iterator[Interpretation]:
             )
 
 
+def _penalize_kind_as_name(base: Interpretation) -> Interpretation:
+    if (
+        base.is_street_only
+        or base.subcategories
+        or tuple(term.text for term in base.name_terms) not in KINDS_BY_PHRASE
+    ):
+        return base
+    return replace(base, cost=base.cost + costs.KIND_AS_NAME)
+
+
+def _join_terms(base: Interpretation, index: int) -> Interpretation:
+    first, second, *following = base.name_terms[index:]
+    joined = build_term(first.text + second.text, first.position, is_last=second.is_last)
+    name_terms = (*base.name_terms[:index], joined, *following)
+    return replace(base, name_terms=name_terms, cost=base.cost + costs.OTHER_SPACING)
+
+
 def _ignore_term(base: Interpretation, ignored: Term) -> Interpretation:
     name_terms = tuple(term for term in base.name_terms if term is not ignored)
     return replace(base, name_terms=name_terms, cost=base.cost + costs.IGNORED_WORD)
@@ -168,10 +196,6 @@ def _strip_optional_tail(terms: tuple[Term, ...]) -> tuple[Term, ...]:
     while terms and terms[-1].is_optional:
         terms = terms[:-1]
     return terms
-
-
-def _is_generic(terms: tuple[Term, ...]) -> bool:
-    return bool(terms) and all(term.is_generic for term in terms)
 
 
 def _is_distinctive(term: Term) -> bool:

@@ -24,14 +24,23 @@ STOP_WORDS = parse_words("""
 """)
 
 # Written as one word with the street's name: "Romstraße", "Kalverstraat".
-COMPOUND_STREET_TYPES = ("strasse", "str", "gasse", "platz", "allee", "weg", "straat", "gatan")
+COMPOUND_STREET_TYPES = parse_words("strasse str gasse platz allee weg straat gatan")
 
-STREET_TYPES = frozenset(COMPOUND_STREET_TYPES) | parse_words("""
+STREET_TYPES = COMPOUND_STREET_TYPES | parse_words("""
     via viale vicolo corso piazza piazzale piazzetta largo strada stradone contrada localita
     frazione salita
     street road avenue boulevard square lane drive
     rue chemin place calle avenida plaza rua praca улица проспект οδοσ
 """)
+
+# Results are nearest first anyway, so these are dropped from the end of a query.
+NEARBY_PHRASES = [
+    phrase.split()
+    for phrase in (
+        "vicino a me", "vicina a me", "vicini a me", "qui vicino", "piu vicino", "piu vicina",
+        "nelle vicinanze", "near me", "nearby", "in der nahe",
+    )
+]  # fmt: skip
 
 HOUSE_NUMBER_MARKERS = parse_words("n nr no num numero civico civ number")
 HOUSE_NUMBER_SUFFIXES = parse_words("bis ter quater rosso")
@@ -119,6 +128,7 @@ def is_optional_word(word: str) -> bool:
     return word in STOP_WORDS or (len(word) == 1 and "a" <= word <= "z")
 
 
+@lru_cache(maxsize=50_000)
 def is_street_type(word: str) -> bool:
     return word in STREET_TYPES or (
         len(word) > 1 and word != "st" and not STREET_TYPES.isdisjoint(list_aliases(word))

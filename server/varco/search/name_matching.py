@@ -1,10 +1,13 @@
 """Compares the name words of a query with the names of one entry."""
 
+from functools import lru_cache
+
 from varco.search import costs
 from varco.search.entries import Entry
 from varco.search.interpretations import Interpretation
 from varco.search.lexicon import is_optional_word, is_street_type
 from varco.search.models import EntryType
+from varco.search.normalization import split_words
 from varco.search.terms import Term
 
 
@@ -12,17 +15,18 @@ def compute_name_cost(interpretation: Interpretation, entry: Entry) -> float | N
     """Return the cost of the entry's best-matching name, or None if none matches."""
     if not interpretation.name_terms:
         return 0.0
-    is_street = entry.entry_type == EntryType.STREET
+    is_address = entry.entry_type in (EntryType.STREET, EntryType.TOWN)
+    alternative_cost = costs.ALTERNATIVE_ADDRESS_NAME if is_address else costs.ALTERNATIVE_NAME
     options = []
     for index, words in enumerate(entry.list_variant_words()):
-        cost = _compute_variant_cost(interpretation, words, is_street=is_street)
+        cost = _compute_variant_cost(interpretation, entry, words)
         if cost is not None:
-            options.append(cost + (costs.ALTERNATIVE_NAME if index else 0))
+            options.append(cost + (alternative_cost if index else 0))
     return min(options, default=None)
 
 
 def _compute_variant_cost(
-    interpretation: Interpretation, words: list[str], *, is_street: bool
+    interpretation: Interpretation, entry: Entry, words: list[str]
 ) -> float | None:
     terms = interpretation.name_terms
     texts = [term.text for term in terms]
@@ -38,13 +42,12 @@ def _compute_variant_cost(
     if indexes != sorted(indexes):
         cost += costs.WORD_ORDER
     omitted = [index for index in range(len(words)) if index not in indexes]
-    omitted_costs = [_compute_omission_cost(words, index, is_street=is_street) for index in omitted]
-    if any(
-        not is_optional_word(words[index]) and not is_street_type(words[index]) for index in omitted
-    ):
+    omitted_costs = [_compute_omission_cost(entry, words, index) for index in omitted]
+    if any(_is_essential_word(entry, words[index]) for index in omitted):
         if interpretation.requires_whole_name:
             return None
-        cost += 0 if is_street else costs.PARTIAL_NAME
+        if entry.entry_type != EntryType.STREET:
+            cost += costs.PARTIAL_NAME
     return cost + min(sum(omitted_costs), costs.MAX_OMITTED)
 
 
@@ -71,13 +74,25 @@ def _align_terms(terms: tuple[Term, ...], words: list[str]) -> tuple[float, list
     return total_cost, [index_by_term[term] for term in terms if term in index_by_term]
 
 
-def _compute_omission_cost(words: list[str], index: int, *, is_street: bool) -> float:
-    if is_optional_word(words[index]):
-        return costs.OMITTED_OPTIONAL_WORD
+def _is_essential_word(entry: Entry, word: str) -> bool:
+    """In "Duomo di Milano", a place in Milano, only the first word is essential."""
+    if is_optional_word(word) or is_street_type(word):
+        return False
+    return entry.entry_type != EntryType.PLACE or word not in _split_town_name(entry.town_name)
+
+
+def _compute_omission_cost(entry: Entry, words: list[str], index: int) -> float:
     if is_street_type(words[index]):
         return costs.OMITTED_STREET_TYPE
-    if not is_street:
+    if not _is_essential_word(entry, words[index]):
+        return costs.OMITTED_OPTIONAL_WORD
+    if entry.entry_type != EntryType.STREET:
         return costs.OMITTED_WORD
     # People drop "Giuseppe" from "Via Giuseppe Verdi", and rarely "Verdi".
     is_surname = all(map(is_street_type, words[index + 1 :]))
     return costs.OMITTED_SURNAME if is_surname else costs.OMITTED_GIVEN_NAME
+
+
+@lru_cache(maxsize=10_000)
+def _split_town_name(town_name: str | None) -> frozenset[str]:
+    return frozenset(split_words(town_name or ""))

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from functools import cache
+from functools import cache, lru_cache
 
 from varco.search.lexicon import ABBREVIATIONS, COMPOUND_STREET_TYPES
 
@@ -26,13 +26,16 @@ UNSPACED_SCRIPTS = "\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\
 # `\w` excludes the vowel signs of Indic scripts.
 LETTER = rf"(?:[^\W\d_{UNSPACED_SCRIPTS}]|[\u0900-\u0963\u0971-\u0dff])"
 NUMBER = rf"\d+(?:{LETTER}{{1,3}}\d*(?!{LETTER}))?"
-NUMBER_SUFFIX = rf"\s*/\s*(?:{NUMBER}|{LETTER}{{1,6}}\d*(?!{LETTER}))|-(?:{NUMBER}|{LETTER}\b)"
+# "/5", "/bis", "-16" or "-a". Four digits after a hyphen are a postcode.
+NUMBER_SUFFIX = (
+    rf"\s*/\s*(?:{NUMBER}|{LETTER}{{1,6}}\d*(?!{LETTER}))|\s*-\s*(?!\d{{4}}){NUMBER}|-{LETTER}\b"
+)
 WORD = re.compile(rf"{NUMBER}(?:{NUMBER_SUFFIX})*|{LETTER}+|(?=\w)[{UNSPACED_SCRIPTS}]")
 
 CONTRACTION = re.compile(r"\b([a-z]{1,2})\.\s?([a-z]{2,3})\b")
-INNER_PUNCTUATION = re.compile(r"(?<=\w)['&.-](?=\w)")
+INNER_PUNCTUATION = re.compile(r"['’&.-](?<=\w.)(?=\w)")
 NAME_SEPARATOR = re.compile(r"\s[-–/|]\s|[;()]|(?<=\D{3})/")
-COMPOUND_STREET = re.compile(rf"(?<=\w{{3}})({'|'.join(COMPOUND_STREET_TYPES)})\b")
+COMPOUND_STREET = re.compile(rf"(?<=\w{{3}})(?:{'|'.join(sorted(COMPOUND_STREET_TYPES))})\b")
 
 
 def fold_text(text: str) -> str:
@@ -46,9 +49,10 @@ def fold_text(text: str) -> str:
 
 def split_words(text: str) -> list[str]:
     """Return the folded words of `text`. "C.so" and "40/5" are one word each, "l'uva" is two."""
-    folded = CONTRACTION.sub(_join_contraction, fold_text(text))
-    separated = COMPOUND_STREET.sub(r" \1", folded)
-    return ["".join(word.split())[:MAX_WORD_LENGTH] for word in WORD.findall(separated)]
+    folded = fold_text(text)
+    if "." in folded:
+        folded = CONTRACTION.sub(_join_contraction, folded)
+    return _find_words(COMPOUND_STREET.sub(r" \g<0>", folded))
 
 
 def derive_name_variants(names: Iterable[str]) -> list[str]:
@@ -56,24 +60,24 @@ def derive_name_variants(names: Iterable[str]) -> list[str]:
 
     "Via Roma - Romstraße" also gives each language alone, and "Sant'Anna" also "santanna".
     """
-    variants: dict[str, None] = {}
-    for name in names:
-        parts = NAME_SEPARATOR.split(name)
-        for part in [name, *parts] if len(parts) > 1 else parts:
-            folded = fold_text(part)
-            spellings = (
-                folded,
-                INNER_PUNCTUATION.sub("", folded),
-                fold_text(part.lower().translate(UMLAUT_SPELLINGS)),
-            )
-            for spelling in dict.fromkeys(spellings):
-                variants[" ".join(split_words(spelling))] = None
-            if COMPOUND_STREET.search(folded):
-                # Kept unsplit as well, so that the unfinished "romstra" is a prefix of a word.
-                variants[
-                    " ".join(word[:MAX_WORD_LENGTH] for word in re.findall(LETTER + "+", folded))
-                ] = None
-    return [variant for variant in variants if variant]
+    parts = [part for name in names for part in (name, *NAME_SEPARATOR.split(name))]
+    variants = (variant for part in dict.fromkeys(parts) for variant in _list_spellings(part))
+    return [variant for variant in dict.fromkeys(variants) if variant]
+
+
+@lru_cache(maxsize=50_000)
+def _list_spellings(name: str) -> tuple[str, ...]:
+    lowercase = name.lower()
+    spellings = (
+        lowercase,
+        INNER_PUNCTUATION.sub("", lowercase),
+        lowercase.translate(UMLAUT_SPELLINGS),
+    )
+    word_lists = [split_words(spelling) for spelling in dict.fromkeys(spellings)]
+    if not COMPOUND_STREET_TYPES.isdisjoint(word_lists[0]):
+        # Kept unsplit as well, so that the unfinished "romstra" is a prefix of a word.
+        word_lists.append(_find_words(fold_text(name)))
+    return tuple(" ".join(words) for words in word_lists)
 
 
 @cache
@@ -83,6 +87,10 @@ def list_alphabet(block_index: int) -> str:
     return "".join(
         letter for letter in characters if split_words(letter) == [letter] and letter.isalpha()
     )
+
+
+def _find_words(folded_text: str) -> list[str]:
+    return ["".join(word.split())[:MAX_WORD_LENGTH] for word in WORD.findall(folded_text)]
 
 
 def _join_contraction(match: re.Match[str]) -> str:

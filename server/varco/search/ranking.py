@@ -31,10 +31,6 @@ MAJOR_SUBCATEGORIES = frozenset(
         Subcategory.ATTRACTION,
     }
 )
-ENTRY_TYPE_COSTS: dict[str, float] = {
-    EntryType.TOWN: costs.TOWN,
-    EntryType.NAMED_OBJECT: costs.NAMED_OBJECT,
-}
 
 
 class Match(NamedTuple):
@@ -72,7 +68,10 @@ def select_best_matches(matches: list[Match]) -> list[Match]:
     """Return the first of the sorted `matches`, without duplicates and much weaker matches."""
     selected: list[Match] = []
     for match in matches:
-        is_weak = match.text_cost > matches[0].text_cost + costs.TEXT_COST_MARGIN
+        is_weak = (
+            match.text_cost > matches[0].text_cost + costs.TEXT_COST_MARGIN
+            or match.total_cost > matches[0].total_cost + costs.TOTAL_COST_MARGIN
+        )
         if not is_weak and not any(_is_duplicate(match, other) for other in selected):
             selected.append(match)
         if len(selected) == MAX_SUGGESTION_COUNT:
@@ -91,12 +90,20 @@ def _build_match(
     distance_cost = costs.compute_distance_cost(origin, coordinates, entry.prominence)
     if origin != proximity:
         distance_cost *= costs.TOWN_CENTRE_DISTANCE_WEIGHT
-    type_cost = ENTRY_TYPE_COSTS.get(entry.entry_type, 0.0)
-    if entry.subcategory in MAJOR_SUBCATEGORIES:
-        type_cost = costs.MAJOR_PLACE
-    return Match(
-        entry, interpretation, text_cost, text_cost + distance_cost + type_cost, coordinates
-    )
+    total_cost = text_cost + distance_cost + _compute_type_cost(interpretation, entry)
+    return Match(entry, interpretation, text_cost, total_cost, coordinates)
+
+
+def _compute_type_cost(interpretation: Interpretation, entry: Entry) -> float:
+    if entry.entry_type == EntryType.STREET:
+        return 0.0
+    if entry.entry_type == EntryType.TOWN:
+        return costs.MUNICIPALITY if entry.prominence > 1 else costs.DISTRICT
+    if entry.entry_type == EntryType.NAMED_OBJECT:
+        return costs.NAMED_OBJECT
+    if any(term.is_street_type for term in interpretation.name_terms[:1]):
+        return costs.STREET_AS_PLACE
+    return costs.MAJOR_PLACE if entry.subcategory in MAJOR_SUBCATEGORIES else 0.0
 
 
 def _compute_town_cost(interpretation: Interpretation, entry: Entry) -> float | None:
@@ -136,25 +143,23 @@ def _resolve_house_numbers(matches: list[Match], proximity: Coordinates | None) 
     return sort_matches(resolved)
 
 
-def _is_duplicate(match: Match, other: Match) -> bool:
-    entry, other_entry = match.entry, other.entry
-    if entry.id == other_entry.id:
+def _is_duplicate(match: Match, earlier: Match) -> bool:
+    """Overlapping regions repeat rows, and stops and squares repeat the name of their street."""
+    entry, earlier_entry = match.entry, earlier.entry
+    if entry.id == earlier_entry.id:
         return True
-    if (entry.name_variants[:1], match.house_number) != (
-        other_entry.name_variants[:1],
-        other.house_number,
-    ):
+    if match.house_number != earlier.house_number:
         return False
-    distance_m = compute_distance_m(match.coordinates, other.coordinates)
+    distance_m = compute_distance_m(match.coordinates, earlier.coordinates)
     if entry.entry_type == EntryType.PLACE:
-        is_same_kind = entry.subcategory == other_entry.subcategory
-        return is_same_kind and (
-            distance_m < PLACE_DUPLICATE_RADIUS_M
-            or entry.address == other_entry.address != entry.town_name
+        is_same_kind = entry.subcategory == earlier_entry.subcategory
+        is_same_name = entry.name_variants[:1] == earlier_entry.name_variants[:1]
+        return is_same_kind and is_same_name and distance_m < PLACE_DUPLICATE_RADIUS_M
+    if set(entry.name_variants).isdisjoint(earlier_entry.name_variants):
+        return False
+    if earlier_entry.entry_type == EntryType.PLACE:
+        return (
+            entry.entry_type == EntryType.NAMED_OBJECT and distance_m < ADDRESS_DUPLICATE_RADIUS_M
         )
-    is_same_row = (
-        other_entry.entry_type != EntryType.PLACE and entry.town_name == other_entry.town_name
-    )
-    return is_same_row or (
-        distance_m < ADDRESS_DUPLICATE_RADIUS_M and entry.entry_type == EntryType.NAMED_OBJECT
-    )
+    is_same_row = (entry.name, entry.town_name) == (earlier_entry.name, earlier_entry.town_name)
+    return is_same_row or distance_m < ADDRESS_DUPLICATE_RADIUS_M

@@ -7,8 +7,8 @@ from varco.search import keys
 from varco.search.entries import Entry, Lookup, select_entries
 from varco.search.interpretations import Interpretation
 from varco.search.models import EntryType
-from varco.search.terms import Term
-from varco.search.tsquery import match_all, match_any_key, match_key_prefix, match_none
+from varco.search.terms import Term, is_generic
+from varco.search.tsquery import match_all, match_any, match_any_key, match_key_prefix, match_none
 
 WHOLE_NAME_ROW_LIMIT = 4
 WORD_ROW_LIMIT = 12
@@ -19,15 +19,31 @@ TOWN_LEVEL_COUNT = 3
 def fetch_candidates(
     interpretations: list[Interpretation], proximity: Coordinates | None
 ) -> list[tuple[Interpretation, Entry]]:
-    requests = [
-        (interpretation, lookup)
-        for interpretation in interpretations
-        for lookup in _list_lookups(interpretation, proximity)
+    def fetch_entries(requests: list[tuple[Interpretation, str, int]]) -> list[list[Entry]]:
+        return select_entries([_build_lookup(*request, proximity) for request in requests])
+
+    loose_requests = [
+        (option, _match_loosely(option), WORD_ROW_LIMIT) for option in interpretations
     ]
-    results = select_entries([lookup for _, lookup in requests])
+    loose_results = fetch_entries(loose_requests)
+    # Where loose matches filled the limit, they may have crowded out better ones further away.
+    strict_requests = [
+        request
+        for option, entries in zip(interpretations, loose_results, strict=True)
+        if option.name_terms and len(entries) == WORD_ROW_LIMIT
+        for request in (
+            (option, _match_whole_words(option), WORD_ROW_LIMIT),
+            (option, _match_whole_name(option), WHOLE_NAME_ROW_LIMIT),
+        )
+    ]
+    results = zip(
+        loose_requests + strict_requests,
+        loose_results + fetch_entries(strict_requests),
+        strict=True,
+    )
     pairs = {
-        (interpretation, entry.id): (interpretation, entry)
-        for (interpretation, _), entries in zip(requests, results, strict=True)
+        (option, entry.id): (option, entry)
+        for (option, _, _), entries in results
         for entry in entries
     }
     return list(pairs.values())
@@ -43,33 +59,44 @@ def choose_origin(
     return town.entry.coordinates
 
 
-def _list_lookups(interpretation: Interpretation, proximity: Coordinates | None) -> list[Lookup]:
-    """Ask for whole names, whole words and prefixes apart, so that the looser cannot crowd out."""
-    terms = interpretation.name_terms
-    required = [term for term in terms if not term.is_optional] or list(terms)
-    prefixed = required + [term for term in terms if term.is_last and term not in required]
-    name_clauses: list[tuple[list[str], int]] = [
-        ([_match_word(term) for term in required], WORD_ROW_LIMIT)
-    ]
-    if terms:
-        name_key = keys.format_name_key(term.text for term in terms)
-        name_clauses.append(([match_any_key([name_key])], WHOLE_NAME_ROW_LIMIT))
-        if not interpretation.requires_whole_name:
-            name_clauses.append(([_match_prefix(term) for term in prefixed], WORD_ROW_LIMIT))
-
+def _build_lookup(
+    interpretation: Interpretation, name_clause: str, row_limit: int, proximity: Coordinates | None
+) -> Lookup:
     origin = choose_origin(interpretation, proximity)
     rings = _list_rings(origin)
     if interpretation.town:
         rings = rings[:TOWN_LEVEL_COUNT]
-    filters = _list_filters(interpretation)
-    return [
-        Lookup([match_all(clauses + filters + ring) for ring in rings], origin, row_limit)
-        for clauses, row_limit in name_clauses
+    clauses = [name_clause, *_list_filters(interpretation)]
+    return Lookup([match_all([*clauses, ring]) for ring in rings], origin, row_limit)
+
+
+def _match_loosely(interpretation: Interpretation) -> str:
+    if not interpretation.name_terms:
+        return ""
+    required = _list_required_terms(interpretation)
+    unfinished = [
+        term for term in interpretation.name_terms if term.is_last and term not in required
     ]
+    if interpretation.requires_whole_name and is_generic(interpretation.name_terms):
+        return _match_whole_name(interpretation)
+    return match_any(
+        [match_all(map(_match_prefix, required + unfinished)), _match_whole_name(interpretation)]
+    )
 
 
-def _match_word(term: Term) -> str:
-    return match_any_key(term.word_costs)
+def _match_whole_words(interpretation: Interpretation) -> str:
+    return match_all(
+        match_any_key(term.word_costs) for term in _list_required_terms(interpretation)
+    )
+
+
+def _match_whole_name(interpretation: Interpretation) -> str:
+    return match_any_key([keys.format_name_key(term.text for term in interpretation.name_terms)])
+
+
+def _list_required_terms(interpretation: Interpretation) -> list[Term]:
+    terms = interpretation.name_terms
+    return [term for term in terms if not term.is_optional] or list(terms)
 
 
 def _match_prefix(term: Term) -> str:
@@ -95,10 +122,12 @@ def _list_filters(interpretation: Interpretation) -> list[str]:
     return filters
 
 
-def _list_rings(origin: Coordinates | None) -> list[list[str]]:
+def _list_rings(origin: Coordinates | None) -> list[str]:
     """Return clauses that divide the world into rings around `origin`, from the inside out."""
     if origin is None:
-        return [[]]
+        return [""]
     blocks = [match_any_key(cells) for cells in keys.list_surrounding_cell_keys(origin)]
-    middle_rings = [[outer, match_none(inner)] for inner, outer in itertools.pairwise(blocks)]
-    return [[blocks[0]], *middle_rings, [match_none(blocks[-1])]]
+    middle_rings = [
+        match_all([outer, match_none(inner)]) for inner, outer in itertools.pairwise(blocks)
+    ]
+    return [blocks[0], *middle_rings, match_none(blocks[-1])]

@@ -3,11 +3,11 @@
 from dataclasses import dataclass, field
 
 from varco.search import costs
-from varco.search.lexicon import is_optional_word, is_street_type, list_aliases
+from varco.search.lexicon import NEARBY_PHRASES, is_optional_word, is_street_type, list_aliases
 from varco.search.normalization import split_words
 
 # Further words are ignored. The longest real names have about 20.
-MAX_TERM_COUNT = 24
+MAX_TERM_COUNT = 20
 
 
 @dataclass(eq=False)
@@ -49,6 +49,9 @@ class Term:
 
 def parse_terms(query: str) -> list[Term]:
     words = split_words(query)[:MAX_TERM_COUNT]
+    for phrase in NEARBY_PHRASES:
+        if words[-len(phrase) :] == phrase and words != phrase:
+            words = words[: -len(phrase)]
     return [
         build_term(word, index, is_last=index == len(words) - 1) for index, word in enumerate(words)
     ]
@@ -69,3 +72,8 @@ def build_term(word: str, position: int, *, is_last: bool) -> Term:
         word_costs=dict.fromkeys(list_aliases(word), costs.ALIAS) | {word: 0.0},
         prefix_costs=prefix_costs,
     )
+
+
+def is_generic(terms: tuple[Term, ...]) -> bool:
+    """Return whether `terms` are only stop words, initials and street types, as in "via del"."""
+    return bool(terms) and all(term.is_generic for term in terms)

@@ -15,6 +15,7 @@ from varco.search.tsquery import match_any_key
 MAX_SPAN_LENGTH = 5
 MAX_SPELLING_COUNT = 30
 TOWNS_PER_SPAN = 2
+MAX_TOWN_COUNT = 8
 # Share of the usual distance cost that separates towns of the same name.
 NAMESAKE_DISTANCE_WEIGHT = 0.2
 
@@ -75,7 +76,7 @@ def find_towns(terms: list[Term], proximity: Coordinates | None) -> list[TownMat
                 matches.append(
                     TownMatch(entry, span, cost + _compute_namesake_cost(entry, proximity))
                 )
-    return sorted(matches, key=lambda match: (-len(match.terms), match.cost))
+    return sorted(matches, key=lambda match: (-len(match.terms), match.cost))[:MAX_TOWN_COUNT]
 
 
 def _list_spans(terms: list[Term]) -> Iterator[tuple[Term, ...]]:

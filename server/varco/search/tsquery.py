@@ -12,7 +12,12 @@ def match_key_prefix(prefix: str) -> str:
 
 
 def match_all(clauses: Iterable[str]) -> str:
-    return "&".join(clauses)
+    """An empty clause sets no condition."""
+    return "&".join(filter(None, clauses))
+
+
+def match_any(clauses: Iterable[str]) -> str:
+    return "(" + "|".join(clauses) + ")"
 
 
 def match_none(clause: str) -> str:

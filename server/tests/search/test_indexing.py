@@ -1,0 +1,66 @@
+from tests.search.regions import ALTAVILLA, build_address, build_node, import_nodes
+
+TOWN = build_node(ALTAVILLA, 0, place="town", name="Altavilla")
+CAFE = build_node(ALTAVILLA, 1, amenity="cafe", name="Caffè Aurora")
+ADDRESS = build_address(ALTAVILLA, 2, "Via Aurora", "1")
+
+
+def list_names(client, query):
+    response = client.get("/search", query_string={"q": query, "proximity": "46,11"})
+    return [suggestion["name"] for suggestion in response.json["suggestions"]]
+
+
+def test_import_removes_what_left_the_region(client, tmp_path):
+    import_nodes(tmp_path, [TOWN, CAFE, ADDRESS])
+
+    import_nodes(tmp_path, [TOWN])
+
+    assert list_names(client, "aurora") == []
+
+
+def test_renamed_place_is_listed_under_its_new_name_only(client, tmp_path):
+    import_nodes(tmp_path, [TOWN, CAFE])
+
+    import_nodes(tmp_path, [TOWN, build_node(ALTAVILLA, 1, amenity="cafe", name="Caffè Nuovo")])
+
+    assert list_names(client, "caffe") == ["Caffè Nuovo"]
+
+
+def test_import_keeps_the_entries_of_other_regions(client, tmp_path):
+    import_nodes(tmp_path, [TOWN, CAFE, ADDRESS], "north")
+
+    import_nodes(tmp_path, [TOWN], "south")
+
+    assert sorted(list_names(client, "aurora")) == ["Caffè Aurora", "Via Aurora"]
+
+
+def test_overlapping_regions_give_no_duplicates(client, tmp_path):
+    import_nodes(tmp_path, [TOWN, CAFE, ADDRESS], "north")
+
+    import_nodes(tmp_path, [TOWN, CAFE, ADDRESS], "south")
+
+    assert sorted(list_names(client, "aurora")) == ["Caffè Aurora", "Via Aurora"]
+
+
+def test_exact_name_is_not_crowded_out_by_nearer_longer_names(client, tmp_path):
+    nearer = [
+        build_node(ALTAVILLA, index, shop="gift", name=f"Luna Piena {index}")
+        for index in range(1, 31)
+    ]
+    exact = build_node(ALTAVILLA, 32, shop="gift", name="Luna")
+
+    import_nodes(tmp_path, [TOWN, *nearer, exact])
+
+    assert "Luna" in list_names(client, "luna")
+
+
+def test_nearest_of_many_matches_come_first(client, tmp_path):
+    offsets = [3**exponent for exponent in range(9)] + list(range(7000, 7030))
+    pharmacies = [
+        build_node(ALTAVILLA, offset, amenity="pharmacy", name=f"F{offset}")
+        for offset in reversed(offsets)
+    ]
+
+    import_nodes(tmp_path, pharmacies)
+
+    assert list_names(client, "farmacia") == [f"F{offset}" for offset in offsets[:8]]
