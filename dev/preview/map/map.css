@@ -2,6 +2,8 @@
   position: absolute;
   inset: 0;
   background: var(--map-land);
+  /* Keeps the markers under the app's controls. */
+  isolation: isolate;
 }
 
 .map-container {
