@@ -28,13 +28,14 @@ def database_error(app):
     ("message", "expected"),
     [
         ("Error handling GET /search?q=via+roma", "Error handling GET /search?[query]"),
-        ("Invalid line 'GET /search?q=via roma HTTP/1.1'", "Invalid line 'GET /search?[query]"),
+        ("Invalid request from ip=192.0.2.1: Invalid HTTP Version: 'roma'", "Invalid request"),
         ("Refused anna.rossi+varco@example.org today", "Refused [email] today"),
         ("GET /anna@example.org 404", "GET /[email] 404"),
         ("celery@worker1 ready.", "celery@worker1 ready."),
+        ("Connected to redis://:**@127.0.0.1:6379", "Connected to redis://:**@127.0.0.1:6379"),
     ],
 )
-def test_message_omits_query_strings_and_email_addresses(message, expected):
+def test_message_omits_only_personal_data(message, expected):
     assert format_record(message) == expected
 
 

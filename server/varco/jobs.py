@@ -62,7 +62,7 @@ def init_celery(app: Flask) -> None:
         },
         # A worker reconnects indefinitely.
         broker_connection_max_retries=None,
-        worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
     celery_app.conf.update(app.config.get("CELERY", {}))

@@ -11,9 +11,12 @@ import traceback
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 
-# Removes the rest of the line, since a malformed request can have spaces in its query string.
-_QUERY_STRING_PATTERN = re.compile(r"\?[^\s?]*=.*")
-_EMAIL_ADDRESS_PATTERN = re.compile(r"(?<![^\s/])[^\s/@]+@[^\s@]+\.[^\s@]+")
+_REPLACEMENTS_BY_PATTERN = {
+    # gunicorn quotes the client address and any part of a malformed request.
+    re.compile(r"^Invalid request from .*", re.DOTALL): "Invalid request",
+    re.compile(r"\?[^\s?=]*=.*"): "?[query]",
+    re.compile(r"(?<![^\s/])[^\s/@]+@[^\s@]+\.[^\W\d]\w+"): "[email]",
+}
 
 
 class RedactingFormatter(logging.Formatter):
@@ -23,8 +26,9 @@ class RedactingFormatter(logging.Formatter):
         if error is not None:
             # Celery also quotes the exception in its own message.
             message = message.replace(repr(error), type(error).__name__)
-        message = _QUERY_STRING_PATTERN.sub("?[query]", message)
-        record.message = _EMAIL_ADDRESS_PATTERN.sub("[email]", message)
+        for pattern, replacement in _REPLACEMENTS_BY_PATTERN.items():
+            message = pattern.sub(replacement, message)
+        record.message = message
         record.asctime = self.formatTime(record)
         line = self.formatMessage(record)
         return line if error is None else f"{line}\n{_format_exception_chain(error)}"
@@ -42,6 +46,8 @@ def configure_logging() -> None:
             "loggers": {
                 "gunicorn.access": {"handlers": [], "propagate": True},
                 "gunicorn.error": {"handlers": [], "propagate": True},
+                # At INFO, Flask-Limiter logs the member id or client address of a refusal.
+                "flask-limiter": {"level": "WARNING"},
                 # At INFO, Celery logs two lines for every task.
                 "celery.app.trace": {"level": "WARNING"},
                 "celery.worker.strategy": {"level": "WARNING"},

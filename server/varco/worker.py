@@ -8,9 +8,9 @@ from varco.logs import configure_logging
 
 
 @setup_logging.connect
-def configure_celery_logging(**_kwargs: object) -> None:
-    """A receiver of this signal replaces Celery's own log handlers."""
-    configure_logging()
+def keep_logging_configuration(**_kwargs: object) -> None:
+    """Celery installs no log handlers of its own when this signal has a receiver."""
 
 
+configure_logging()
 app: Celery = create_app().extensions["celery"]

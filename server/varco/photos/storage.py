@@ -2,7 +2,8 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Protocol
+from functools import cached_property
+from typing import Any, Protocol
 from uuid import UUID
 
 import boto3
@@ -40,9 +41,14 @@ class S3PhotoStorage:
 
     def __init__(self, settings: Settings) -> None:
         self._bucket = settings["S3_BUCKET"]
-        self._client = boto3.client(
+        self._endpoint_url = settings["S3_ENDPOINT_URL"]
+
+    @cached_property
+    def _client(self) -> Any:
+        """Created on first use, since boto3's search for credentials can use the network."""
+        return boto3.Session().client(
             "s3",
-            endpoint_url=settings["S3_ENDPOINT_URL"],
+            endpoint_url=self._endpoint_url,
             config=Config(
                 connect_timeout=S3_CONNECT_TIMEOUT_SECONDS,
                 read_timeout=S3_READ_TIMEOUT_SECONDS,

@@ -1,0 +1,89 @@
+"""One dependency at a time is down or hung. Every request has the app's 10 s timeout."""
+
+import pytest
+
+from tests.integration.support import catalog
+from tests.integration.support.tcp_proxy import Fault
+from tests.photos.images import create_camera_file
+
+
+@pytest.mark.parametrize("fault", Fault)
+@pytest.mark.parametrize("service_name", ["redis", "smtp", "s3"])
+def test_browsing_works_during_an_outage(stack, visitor, place_id, service_name, fault):
+    paths = [
+        f"/places?bbox={catalog.BBOX}",
+        f"/places/nearby?proximity={catalog.PROXIMITY}",
+        "/search?q=pasticceria",
+        f"/places/{place_id}",
+        f"/places/{place_id}/reviews",
+    ]
+
+    with stack.proxies[service_name].inject_fault(fault):
+        statuses = {path: visitor.request("GET", path).status_code for path in paths}
+
+    assert statuses == dict.fromkeys(paths, 200)
+
+
+@pytest.mark.parametrize("fault", Fault)
+@pytest.mark.parametrize("service_name", ["redis", "smtp", "s3"])
+def test_posting_a_review_works_during_an_outage(stack, member, place_id, service_name, fault):
+    with stack.proxies[service_name].inject_fault(fault):
+        response = member.post_review(place_id)
+
+    assert response.status_code == 201
+
+
+@pytest.mark.parametrize("fault", Fault)
+def test_sign_in_works_during_a_redis_outage(stack, visitor, fault):
+    with stack.proxies["redis"].inject_fault(fault):
+        visitor.sign_in()
+
+    assert visitor.request("GET", "/me").status_code == 200
+
+
+def test_notification_from_a_redis_outage_is_pushed_afterwards(
+    stack, member, create_member, connect_socket, place_id
+):
+    socket = connect_socket(member)
+    member.create_review(place_id)
+    other_member = create_member()
+
+    with stack.proxies["redis"].inject_fault(Fault.DOWN):
+        other_member.create_review(place_id)
+
+    assert socket.wait_for_notification("placeUpdate")["placeId"] == place_id
+
+
+@pytest.mark.parametrize("fault", Fault)
+def test_code_request_names_an_smtp_outage(stack, visitor, fault):
+    with stack.proxies["smtp"].inject_fault(fault):
+        response = visitor.request_code()
+
+    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+@pytest.mark.parametrize("fault", Fault)
+def test_upload_names_an_s3_outage(stack, member, place_id, fault):
+    review = member.create_review(place_id)
+
+    with stack.proxies["s3"].inject_fault(fault):
+        response = member.upload_photo(review["id"], create_camera_file())
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+
+
+@pytest.mark.parametrize(
+    "path", ["/health", "/me", f"/places?bbox={catalog.BBOX}", "/search?q=pasticceria"]
+)
+def test_api_answers_503_while_postgresql_is_down(stack, member, path):
+    with stack.proxies["postgresql"].inject_fault(Fault.DOWN):
+        response = member.request("GET", path)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+def test_first_request_after_a_postgresql_outage_succeeds(stack, member, place_id):
+    with stack.proxies["postgresql"].inject_fault(Fault.DOWN):
+        assert member.post_review(place_id).status_code == 503
+
+    assert member.post_review(place_id).status_code == 201
