@@ -1,10 +1,12 @@
 import socket
 
 import pytest
+from sqlalchemy import func, select
 
 from dev.server.settings import build_dev_settings
 from tests.conftest import create_fake_adapters
 from varco import create_app
+from varco.extensions import db
 
 
 def post_raw_body(client, body):
@@ -62,3 +64,18 @@ def test_unreachable_database_is_a_503(tmp_path):
         response = app.test_client().get("/health")
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+def test_response_survives_a_connection_lost_after_the_last_query(session_app, tmp_path):
+    settings = build_dev_settings(session_app.config["DATABASE_URL"])
+    app = create_app(settings, create_fake_adapters(tmp_path))
+
+    @app.after_request
+    def terminate_connection(response):
+        backend_pid = db.session.scalar(select(func.pg_backend_pid()))
+        with db.engine.connect() as connection:
+            connection.execute(select(func.pg_terminate_backend(backend_pid, 10_000)))
+            connection.invalidate()
+        return response
+
+    assert app.test_client().get("/health").status_code == 204

@@ -24,6 +24,7 @@ from varco.places import routes as place_routes
 from varco.reviews import routes as review_routes
 from varco.search import routes as search_routes
 from varco.settings import DEFAULT_SETTINGS, Settings, load_settings, parse_database_url
+from varco.transactions import close_session
 from varco.users import commands as user_commands
 from varco.users import routes as user_routes
 
@@ -57,6 +58,8 @@ def create_app(settings: Settings | None = None, adapters: Adapters | None = Non
         app.wsgi_app, x_for=proxy_count, x_proto=proxy_count, x_host=proxy_count
     )
     db.init_app(app)
+    # Teardown functions run in reverse order, so this precedes Flask-SQLAlchemy's.
+    app.teardown_appcontext(close_session)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     CORS(app)
     limiter.init_app(app)

@@ -1,9 +1,10 @@
-"""Side effects that must run only after the transaction has committed."""
+"""The end of a transaction: its commit, the side effects that follow, and clean-up."""
 
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 
-from sqlalchemy import event
+from sqlalchemy import event, exc
 from sqlalchemy.orm import Session
 
 from varco.extensions import db
@@ -26,6 +27,12 @@ def commit_transaction() -> None:
             callback()
         except Exception:
             logger.exception("After-commit callback failed")
+
+
+def close_session(error: BaseException | None) -> None:
+    """Close the session at teardown, where a lost connection would void a finished response."""
+    with suppress(exc.OperationalError, exc.InterfaceError):
+        db.session.close()
 
 
 @event.listens_for(db.session, "after_rollback")
