@@ -1,0 +1,271 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  INITIAL_NEEDS,
+  needsProfileAtom,
+} from '@/features/suitability/needsProfile';
+import {USER_COORDINATE, createTestAdapters} from '@/testing/adapters';
+import {buildUser} from '@/testing/factories';
+import {
+  advanceTime,
+  buildPlaces,
+  buildViewport,
+  listRequestParams,
+  panMap,
+  servePlaces,
+} from '@/testing/map';
+import {mockServer, renderScreen} from '@/testing/render';
+
+import {MAX_MARKER_COUNT} from './hooks/useMarkers';
+import {VIEWPORT_DEBOUNCE_MS} from './hooks/usePins';
+
+const OTHER_VIEWPORT = buildViewport({lat: 46, lng: 12}, 14);
+
+function getMapProps() {
+  return screen.getByTestId('map').props;
+}
+
+function getLastCamera({MapView}) {
+  return MapView.moveCamera.mock.lastCall[0];
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+function createAdaptersWithoutFix(status) {
+  const adapters = createTestAdapters();
+  adapters.location.getCurrentFix.mockResolvedValue({status});
+  return adapters;
+}
+
+async function renderLoadedMap(options) {
+  const context = await renderScreen('Map', options);
+  await panMap();
+  await advanceTime(VIEWPORT_DEBOUNCE_MS);
+  await advanceTime(1);
+  return context;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('camera', () => {
+  it('centres on the first fix', async () => {
+    const {adapters} = await renderScreen('Map');
+
+    expect(getLastCamera(adapters)).toEqual({
+      center: USER_COORDINATE,
+      zoom: 17,
+    });
+  });
+
+  it('ignores a first fix that arrives after the user has moved the map', async () => {
+    const adapters = createAdaptersWithoutFix('unavailable');
+    await renderLoadedMap({adapters});
+
+    await act(() =>
+      adapters.location.onFix.emit({...USER_COORDINATE, timestamp: Date.now()}),
+    );
+
+    expect(adapters.MapView.moveCamera).not.toHaveBeenCalled();
+  });
+
+  it('starts on the default area on a fresh install', async () => {
+    const {adapters} = await renderScreen('Map', {
+      adapters: createAdaptersWithoutFix('denied'),
+    });
+
+    expect(getMapProps().initialCamera).toEqual(adapters.config.defaultCamera);
+  });
+
+  it('starts on the last viewport after a restart', async () => {
+    const adapters = createAdaptersWithoutFix('denied');
+    await renderScreen('Map', {adapters});
+    await panMap(OTHER_VIEWPORT);
+    await screen.unmount();
+
+    await renderScreen('Map', {adapters});
+
+    expect(getMapProps().initialCamera).toEqual({
+      center: OTHER_VIEWPORT.center,
+      zoom: 14,
+    });
+  });
+
+  it('returns to the user on Recenter', async () => {
+    const {adapters} = await renderScreen('Map');
+    await panMap(OTHER_VIEWPORT);
+    adapters.MapView.moveCamera.mockClear();
+
+    await pressButton('Recenter');
+
+    expect(getLastCamera(adapters).center).toEqual(USER_COORDINATE);
+  });
+
+  it('adds up taps on Zoom out before the camera stops', async () => {
+    const {adapters} = await renderLoadedMap();
+
+    await pressButton('Zoom out');
+    await pressButton('Zoom out');
+
+    expect(getLastCamera(adapters)).toEqual({zoom: 15});
+  });
+
+  it('opens Settings from the location banner while permission stays denied', async () => {
+    const {adapters} = await renderScreen('Map', {
+      adapters: createAdaptersWithoutFix('denied'),
+    });
+
+    await pressButton('Turn on');
+
+    expect(adapters.linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('zooms in on a cluster from the server', async () => {
+    const bounds = {west: 11, south: 45, east: 11.0004, north: 45.0004};
+    servePlaces([], [{...USER_COORDINATE, placeCount: 1200, bounds}]);
+    const {adapters} = await renderLoadedMap();
+
+    await pressButton(/^1,200 places/);
+
+    expect(getLastCamera(adapters).zoom).toBeGreaterThanOrEqual(18);
+  });
+});
+
+describe('loading', () => {
+  it.each([
+    [VIEWPORT_DEBOUNCE_MS - 1, 0],
+    [VIEWPORT_DEBOUNCE_MS, 1],
+  ])(
+    'has sent, after %i ms of stillness, %i requests',
+    async (durationMs, expectedCount) => {
+      await renderScreen('Map');
+      await panMap();
+
+      await advanceTime(durationMs);
+
+      expect(listRequestParams('/places')).toHaveLength(expectedCount);
+    },
+  );
+
+  it('sends no request while the next drag is under way', async () => {
+    await renderScreen('Map');
+    await panMap();
+
+    await fireEvent(screen.getByTestId('map'), 'moveStart', {isGesture: true});
+    await advanceTime(10 * VIEWPORT_DEBOUNCE_MS);
+
+    expect(listRequestParams('/places')).toEqual([]);
+  });
+
+  it('sends a member’s viewport without the token', async () => {
+    await renderLoadedMap({member: buildUser()});
+
+    const request = mockServer.history.get.find(({url}) => url === '/places');
+    expect(request.headers.Authorization).toBeUndefined();
+  });
+
+  it('keeps the pins and offers Retry after a failure', async () => {
+    servePlaces(buildPlaces([{}]));
+    await renderLoadedMap();
+    mockServer.onGet('/places').reply(503);
+
+    await panMap(OTHER_VIEWPORT);
+
+    expect(
+      await screen.findByText('Could not load places — Retry'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Place 1/)).toBeOnTheScreen();
+  });
+
+  it('draws the last pins after a restart, before any response', async () => {
+    servePlaces(buildPlaces([{}]));
+    const {adapters} = await renderLoadedMap();
+    await screen.unmount();
+    mockServer.onGet('/places').reply(() => new Promise(() => {}));
+
+    await renderScreen('Map', {adapters});
+
+    expect(screen.getByLabelText(/^Place 1/)).toBeOnTheScreen();
+  });
+
+  it('loads no new area offline, and says why', async () => {
+    const {adapters} = await renderScreen('Map');
+    await act(() => adapters.connectivity.onOnlineChange.emit(false));
+
+    await panMap();
+    await advanceTime(VIEWPORT_DEBOUNCE_MS);
+
+    expect(listRequestParams('/places')).toEqual([]);
+    expect(screen.getByText(/new areas can’t load/)).toBeOnTheScreen();
+  });
+
+  it('says so where the catalog has nothing', async () => {
+    servePlaces([]);
+
+    await renderLoadedMap();
+
+    expect(screen.getByText('No places in this area')).toBeOnTheScreen();
+  });
+});
+
+describe('pins', () => {
+  it.each([
+    ['the badge', {hasBadge: true}, null, 'Place 1, Café, Varco badge'],
+    [
+      'a barrier without a profile',
+      {answers: {stepFree: 'no'}},
+      null,
+      'Place 1, Café, Not step-free',
+    ],
+    [
+      'no fit without a profile',
+      {answers: {stepFree: 'yes'}},
+      null,
+      'Place 1, Café',
+    ],
+    [
+      'a fit',
+      {answers: {stepFree: 'yes'}},
+      INITIAL_NEEDS,
+      'Place 1, Café, Fits your needs',
+    ],
+    ['no fit on missing evidence', {}, INITIAL_NEEDS, 'Place 1, Café'],
+  ])('marks %s', async (_, options, needs, expectedLabel) => {
+    servePlaces(buildPlaces([options]));
+
+    await renderLoadedMap({
+      initializeStore: store => store.set(needsProfileAtom, needs),
+    });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('opens the card of a pressed pin', async () => {
+    servePlaces(buildPlaces([{}]));
+    await renderLoadedMap();
+
+    await pressButton(/^Place 1/);
+
+    expect(
+      await screen.findByRole('heading', {name: 'Place 1'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('mounts at most 100 markers when the selected place is not among the pins', async () => {
+    const [selectedPlace, ...places] = buildPlaces(
+      Array(MAX_MARKER_COUNT + 1).fill({}),
+    );
+    servePlaces(places);
+    mockServer.onGet(`/places/${selectedPlace.id}`).reply(200, selectedPlace);
+
+    await renderLoadedMap({
+      params: {target: {type: 'place', placeId: selectedPlace.id}},
+    });
+
+    expect(screen.getAllByLabelText(/^Place \d+, Café$/)).toHaveLength(100);
+    expect(screen.getByLabelText('Place 1, Café')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,229 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {NO_FILTERS, filtersAtom} from '@/features/map/filters';
+import {isFitOnlyAtom} from '@/features/map/fitOnly';
+import {
+  INITIAL_NEEDS,
+  needsProfileAtom,
+} from '@/features/suitability/needsProfile';
+import {
+  advanceTime,
+  buildPlaces,
+  listRequestParams,
+  panMap,
+  servePlaces,
+} from '@/testing/map';
+import {mockServer, renderScreen} from '@/testing/render';
+
+import {VIEWPORT_DEBOUNCE_MS} from './hooks/usePins';
+
+const ROW_LABEL = /^Place \d+, .* m, /;
+const STEP_FREE = {answers: {stepFree: 'yes'}};
+const FIT_ONLY = [
+  [needsProfileAtom, INITIAL_NEEDS],
+  [isFitOnlyAtom, true],
+];
+
+async function pressControl(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, {name}));
+  await advanceTime(1);
+}
+
+async function findRowNames() {
+  const rows = await screen.findAllByRole('button', {name: ROW_LABEL});
+  return rows.map(row => row.props.accessibilityLabel.split(',')[0]);
+}
+
+async function renderMap(places, atomValues = []) {
+  servePlaces(places);
+  const context = await renderScreen('Map', {
+    initializeStore: store =>
+      atomValues.forEach(([atom, value]) => store.set(atom, value)),
+  });
+  await panMap();
+  await advanceTime(VIEWPORT_DEBOUNCE_MS);
+  await advanceTime(1);
+  return context;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('place list', () => {
+  it('orders the rows by their exact distance', async () => {
+    await renderMap(buildPlaces([{}, {}, {}]).reverse());
+
+    await pressControl('List 3 places');
+
+    expect(await findRowNames()).toEqual(['Place 1', 'Place 2', 'Place 3']);
+  });
+
+  it('sends the position with three decimals', async () => {
+    await renderMap([]);
+
+    await pressControl('List places');
+
+    expect(listRequestParams('/places/nearby')[0].proximity).toBe(
+      '45.000,11.000',
+    );
+  });
+
+  it('names the distance, score and suitability in a row', async () => {
+    const places = buildPlaces([{...STEP_FREE, reviewCount: 3, avgScore: 4.3}]);
+    await renderMap(places, [[needsProfileAtom, INITIAL_NEEDS]]);
+
+    await pressControl('List 1 place');
+
+    expect(
+      await screen.findByLabelText(
+        'Place 1, Café · 4 m, 4.3 out of 5 stars, 3 reviews, Fits your needs',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads further pages to find places that fit', async () => {
+    const [unknownPlace, fittingPlace] = buildPlaces([{}, STEP_FREE]);
+    await renderMap([unknownPlace, fittingPlace], FIT_ONLY);
+    mockServer
+      .onGet('/places/nearby')
+      .reply(({params}) => [
+        200,
+        params.cursor
+          ? {places: [fittingPlace], nextCursor: null}
+          : {places: [unknownPlace], nextCursor: 'next'},
+      ]);
+
+    await pressControl('List 2 places');
+
+    expect(await findRowNames()).toEqual(['Place 2']);
+  });
+
+  it('stops after 10 pages without a fit', async () => {
+    await renderMap([], FIT_ONLY);
+    mockServer
+      .onGet('/places/nearby')
+      .reply(200, {places: [], nextCursor: 'next'});
+
+    await pressControl('List places');
+
+    await screen.findByText(
+      'No confirmed fit among the nearest places',
+      {},
+      {timeout: 5000},
+    );
+    expect(listRequestParams('/places/nearby')).toHaveLength(10);
+  });
+
+  it('leads to My needs when there is no profile to fit', async () => {
+    await renderMap([]);
+    await pressControl('List places');
+
+    await pressControl('Find places that fit me');
+
+    expect(
+      await screen.findByText('What do you need to get in?'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists the last pins offline', async () => {
+    const {adapters} = await renderMap(buildPlaces([{}]));
+    mockServer.onGet('/places/nearby').networkError();
+    await act(() => adapters.connectivity.onOnlineChange.emit(false));
+
+    await pressControl('List places');
+
+    expect(await findRowNames()).toEqual(['Place 1']);
+  });
+
+  it('returns to the list when a row’s card closes', async () => {
+    await renderMap(buildPlaces([{}]));
+    await pressControl('List 1 place');
+    await pressControl(ROW_LABEL);
+
+    await pressControl(/^Close/);
+
+    expect(
+      await screen.findByRole('heading', {name: '1 place here'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  it.each(['/places', '/places/nearby'])('apply to %s', async path => {
+    await renderMap([]);
+    await pressControl('Shops', 'checkbox');
+    await pressControl('Filters · 1');
+    await pressControl('Lift', 'checkbox');
+    await pressControl('Varco badge', 'checkbox');
+    await pressControl('Close');
+
+    await pressControl('List places');
+
+    expect(listRequestParams(path).at(-1)).toMatchObject({
+      category: ['shops'],
+      feature: ['lift'],
+      hasBadge: true,
+    });
+  });
+
+  it('can be cleared from an empty result', async () => {
+    const {store} = await renderMap(
+      [],
+      [[filtersAtom, {...NO_FILTERS, hasBadge: true}]],
+    );
+
+    await pressControl('Clear filters');
+
+    expect(store.get(filtersAtom)).toEqual(NO_FILTERS);
+  });
+});
+
+describe('toilet list', () => {
+  it('ignores the remembered filters and the viewport’s edges', async () => {
+    await renderMap(
+      [],
+      [[filtersAtom, {...NO_FILTERS, categories: ['shops']}]],
+    );
+
+    await pressControl('Toilets');
+
+    expect(listRequestParams('/places/nearby')).toEqual([
+      {proximity: '45.000,11.000', category: [], feature: ['toilet']},
+    ]);
+  });
+
+  it.each([
+    ['none', ['Place 2']],
+    ['singleLowStep', ['Place 1', 'Place 2']],
+  ])(
+    'judges a low step by the step tolerance %s',
+    async (stepTolerance, expectedNames) => {
+      const lowStep = {
+        answers: {stepFree: 'no'},
+        details: {entranceSteps: 'singleLowStep'},
+      };
+      await renderMap(buildPlaces([lowStep, {}]), [
+        [needsProfileAtom, {...INITIAL_NEEDS, stepTolerance}],
+      ]);
+
+      await pressControl('Toilets');
+
+      expect(await findRowNames()).toEqual(expectedNames);
+    },
+  );
+
+  it('states the entrance, the access and the fee', async () => {
+    await renderMap(
+      buildPlaces([{toiletAccess: 'customers', hasToiletFee: true}]),
+    );
+
+    await pressControl('Toilets');
+
+    expect(
+      await screen.findByLabelText(
+        /Entrance not confirmed, Customers only, Paid$/,
+      ),
+    ).toBeOnTheScreen();
+  });
+});
