@@ -28,9 +28,7 @@ async function openList(page: Page) {
 
 const launchWithPins: Scenario = async ({phone}) => {
   await phone.launch({storage: {needsProfile: NEEDS}});
-  await expect(
-    phone.getMarkers('Caffè del Portico').or(phone.getMarkers(/,.*,/)).first(),
-  ).toBeVisible();
+  await expect(phone.getMarkers('Libreria Aurora')).toBeVisible();
 };
 
 defineScreens('map', {

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Award from 'lucide-react-native/icons/award';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +22,7 @@ interface PlaceRowProps {
   onPress: () => void;
   /** Replaces the suitability and badge tags. */
   tags?: TagProps[];
-  /** A separate control at the row's end. The score then moves under the name. */
+  /** A separate 48 dp control at the top right. The score then moves under the name. */
   trailing?: ReactNode;
 }
 
@@ -44,29 +45,37 @@ export function PlaceRow({place, onPress, tags, trailing}: PlaceRowProps) {
         ];
   const tagTexts = shownTags.map(tag => tag.text);
   return (
-    <View className="flex-row items-center">
+    <View>
       <TouchTarget
         label={[name, caption, ...rating, ...tagTexts].join(', ')}
         onPress={onPress}
-        className="flex-1 flex-row gap-3 px-gutter py-3 active:bg-surface-muted">
+        className="flex-row gap-3 px-gutter py-3 active:bg-surface-muted">
         <View className="h-11 w-11 items-center justify-center rounded-full bg-pin">
           <Icon glyph={getPlaceIcon(place)} size={20} color="on-pin" />
         </View>
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text weight="semibold" numberOfLines={3} className="shrink">
-              {name}
-            </Text>
-            {!trailing && <PlaceScore place={place} />}
-          </View>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text size="label" color="text-secondary" className="shrink">
-              {caption}
-            </Text>
-            {trailing && place.reviewCount > 0 && <PlaceScore place={place} />}
+        <View className="flex-1">
+          <View
+            className={clsx(
+              'gap-0.5',
+              trailing ? 'min-h-target pr-14' : 'pr-0',
+            )}>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text weight="semibold" numberOfLines={3} className="shrink">
+                {name}
+              </Text>
+              {!trailing && <PlaceScore place={place} />}
+            </View>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text size="label" color="text-secondary" className="shrink">
+                {caption}
+              </Text>
+              {trailing && place.reviewCount > 0 && (
+                <PlaceScore place={place} />
+              )}
+            </View>
           </View>
           {shownTags.length > 0 && (
-            <View className="mt-1 flex-row flex-wrap gap-1.5">
+            <View className="mt-1.5 flex-row flex-wrap gap-1.5">
               {shownTags.map(tag => (
                 <Tag key={tag.text} {...tag} />
               ))}
@@ -74,7 +83,7 @@ export function PlaceRow({place, onPress, tags, trailing}: PlaceRowProps) {
           )}
         </View>
       </TouchTarget>
-      {trailing && <View className="-ml-2 pr-3">{trailing}</View>}
+      {trailing && <View className="absolute right-4 top-2.5">{trailing}</View>}
     </View>
   );
 }
