@@ -19,8 +19,13 @@ import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
 import {RADII, SHADOWS} from '@/theme/tokens';
 import {moveFocus} from '@/utils/focus';
 
+import {ActionBar} from './ActionBar';
+
 /** The strip of map that stays visible above a panel at peek height. */
 const MIN_MAP_HEIGHT = 72;
+
+/** The panel starts to open towards this height while its content is measured. */
+const ESTIMATED_PEEK_HEIGHT = 240;
 
 interface Peek {
   /** Shown instead of `children`. It sets the peek height, and scrolls when it does not fit. */
@@ -35,7 +40,7 @@ interface BottomPanelProps extends PropsWithChildren {
   /** Distance from the top of the parent to the expanded panel. */
   topInset: number;
   header: ReactNode;
-  /** Stays at the bottom edge at both heights, and handles the bottom safe area. */
+  /** Buttons that stay at the bottom edge at both heights. */
   footer?: ReactNode;
   /** Omit for a panel that is always expanded. */
   peek?: Peek;
@@ -62,7 +67,8 @@ export function BottomPanel({
   onClose,
   children,
 }: BottomPanelProps) {
-  const panelRef = useRef<ViewInstance>(null);
+  const sheetRef = useRef<BottomSheet>(null);
+  const headerRef = useRef<ViewInstance>(null);
   const hasOpenedRef = useRef(false);
   const [parentHeight, onParentLayout] = useMeasuredHeight();
   const [headerHeight, onHeaderLayout] = useMeasuredHeight();
@@ -76,26 +82,32 @@ export function BottomPanel({
     0,
     parentHeight - topInset - MIN_MAP_HEIGHT - fixedHeight,
   );
-  const peekHeight = fixedHeight + Math.min(contentHeight, maxContentHeight);
-  // A snap point must be positive, also before the first layout.
+  const isMeasured = contentHeight > 0;
+  const isOverflowing = contentHeight > maxContentHeight;
+  const peekHeight = isMeasured
+    ? fixedHeight + Math.min(contentHeight, maxContentHeight)
+    : ESTIMATED_PEEK_HEIGHT;
   const snapPoints = useMemo(
-    () => (hasPeek ? [Math.max(1, peekHeight), '100%'] : ['100%']),
+    () => (hasPeek ? [peekHeight, '100%'] : ['100%']),
     [hasPeek, peekHeight],
   );
 
+  const snapIndex = peek?.isExpanded ? 1 : 0;
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
+
   const onHeightChange = peek?.onHeightChange;
   useEffect(() => {
-    if (contentHeight > 0) {
+    if (isMeasured) {
       onHeightChange?.(peekHeight);
     }
-  }, [onHeightChange, contentHeight, peekHeight]);
+  }, [onHeightChange, isMeasured, peekHeight]);
 
   const handleIndexChange = (index: number) => {
     // Focusing a view that is still below the screen would scroll its ancestors.
     if (!hasOpenedRef.current) {
       hasOpenedRef.current = true;
-      moveFocus(panelRef.current);
-    } else {
+      moveFocus(headerRef.current);
+    } else if (index >= 0) {
       peek?.onExpandedChange(index === 1);
     }
   };
@@ -104,18 +116,25 @@ export function BottomPanel({
     peek?.isExpanded ? peek.onExpandedChange(false) : onClose();
   useHardwareBack(goBack);
 
+  // The shadow shows that content continues under the footer.
+  const footerView = (
+    <View onLayout={onFooterLayout}>
+      {footer && (
+        <ActionBar isFlat={isPeeking && !isOverflowing}>{footer}</ActionBar>
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.parent} onLayout={onParentLayout}>
-      <FooterContext value={<View onLayout={onFooterLayout}>{footer}</View>}>
+      <FooterContext value={footerView}>
         <BottomSheet
+          ref={sheetRef}
           enablePanDownToClose
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          // A peek slides in when its first layout changes the snap point.
-          animateOnMount={!hasPeek}
           enableDynamicSizing={false}
-          index={peek?.isExpanded ? 1 : 0}
           snapPoints={snapPoints}
           topInset={topInset}
           style={styles.sheet}
@@ -126,21 +145,23 @@ export function BottomPanel({
           onChange={handleIndexChange}
           onClose={onClose}>
           <View
-            ref={panelRef}
             role="region"
             aria-label={label}
-            tabIndex={-1}
             onAccessibilityEscape={goBack}
             className="flex-1 rounded-t-sheet bg-surface"
-            style={[styles.panel, {paddingBottom: footerHeight}]}>
-            <View onLayout={onHeaderLayout}>
+            style={{paddingBottom: footerHeight}}>
+            <View
+              ref={headerRef}
+              tabIndex={-1}
+              style={styles.header}
+              onLayout={onHeaderLayout}>
               <View className="mt-2 h-1 w-9 self-center rounded-full bg-divider" />
               {header}
             </View>
             {isPeeking ? (
               <ScrollView
-                scrollEnabled={contentHeight > maxContentHeight}
-                tabIndex={contentHeight > maxContentHeight ? 0 : -1}
+                scrollEnabled={isOverflowing}
+                tabIndex={isOverflowing ? 0 : -1}
                 style={{maxHeight: maxContentHeight}}>
                 <View onLayout={onContentLayout}>{peek.content}</View>
               </ScrollView>
@@ -162,5 +183,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sheet: {...SHADOWS.floating, borderRadius: RADII.sheet},
-  panel: {outlineWidth: 0},
+  header: {outlineWidth: 0, outlineStyle: 'solid'},
 });

@@ -69,9 +69,7 @@ export function PlaceCard({
           onClose={onClose}
         />
       }
-      footer={
-        <CardActions summary={knownPlace} place={place} isRaised={isExpanded} />
-      }
+      footer={knownPlace && <CardActions summary={knownPlace} place={place} />}
       peek={{
         isExpanded,
         onExpandedChange: setIsExpanded,

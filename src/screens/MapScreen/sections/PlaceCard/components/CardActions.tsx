@@ -3,10 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Place, PlaceSummary} from '@/api/generated/model';
-import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
 import {ErrorNotice} from '@/components/ErrorNotice';
 import {IconButton} from '@/components/IconButton';
@@ -14,7 +12,6 @@ import {useDirections} from '@/features/directions/useDirections';
 import {buildShareText} from '@/features/placeCard/shareText';
 import {usePlaceText} from '@/features/places/usePlaceText';
 import {useOpenReviewForm} from '@/features/reviews/useOpenReviewForm';
-import {GUTTER} from '@/theme/tokens';
 
 import {useExternalActions} from '../hooks/useExternalActions';
 
@@ -23,22 +20,17 @@ const MIN_WIDTH_FOR_ICONS = 390;
 const MIN_WIDTH_FOR_BODY_TEXT = 360;
 
 interface CardActionsProps {
-  summary: PlaceSummary | undefined;
+  summary: PlaceSummary;
   place: Place | undefined;
-  isRaised: boolean;
 }
 
-export function CardActions({summary, place, isRaised}: CardActionsProps) {
+export function CardActions({summary, place}: CardActionsProps) {
   const {t, i18n} = useTranslation(['card', 'directions']);
   const {width} = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const {getPlaceName, formatAddress} = usePlaceText();
   const {openDirections, chooser} = useDirections();
   const {shareText, error} = useExternalActions();
   const openReviewForm = useOpenReviewForm();
-  if (summary === undefined) {
-    return <View style={{height: insets.bottom + GUTTER}} />;
-  }
 
   const sharePlace = (sharedPlace: Place) => {
     const name = getPlaceName(sharedPlace);
@@ -48,7 +40,7 @@ export function CardActions({summary, place, isRaised}: CardActionsProps) {
   const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
   const isCompact = width < MIN_WIDTH_FOR_BODY_TEXT;
   return (
-    <ActionBar isFlat={!isRaised}>
+    <>
       {error && <ErrorNotice message={error} />}
       <View className="flex-row flex-wrap items-stretch gap-2">
         <Button
@@ -77,6 +69,6 @@ export function CardActions({summary, place, isRaised}: CardActionsProps) {
         </View>
       </View>
       {chooser}
-    </ActionBar>
+    </>
   );
 }

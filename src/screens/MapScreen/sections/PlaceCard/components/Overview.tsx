@@ -10,6 +10,7 @@ import {Text} from '@/components/Text';
 import {useDistanceMeters} from '@/features/location/useDistanceMeters';
 import {listChangedFeatures} from '@/features/placeCard/featureStatus';
 import {usePlaceText} from '@/features/places/usePlaceText';
+import {QueuedReviewNotice} from '@/features/reviewQueue/QueuedReviewNotice';
 import {SuitabilityPanel} from '@/features/suitability/SuitabilityPanel';
 import {useFormatters} from '@/hooks/useFormatters';
 
@@ -45,6 +46,7 @@ export function Overview({summary, query, hasName}: OverviewProps) {
       </View>
       <RecentChangeWarning place={summary} />
       <FreshnessNotice query={query} />
+      <QueuedReviewNotice placeId={summary.id} />
       <ScoreLine summary={summary} badgeSince={place?.badgeSince ?? null} />
       <SuitabilityPanel place={summary} />
       <AskVenue place={summary} phone={place?.phone ?? null} />
