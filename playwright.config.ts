@@ -1,4 +1,4 @@
-import {type PlaywrightTestConfig, defineConfig} from '@playwright/test';
+import {defineConfig} from '@playwright/test';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
@@ -20,20 +20,12 @@ function findChromium(): string {
   return executablePath;
 }
 
-const webServer: PlaywrightTestConfig['webServer'] = [
-  {
-    command: 'npm run --silent dev:api -- --e2e',
-    url: `http://127.0.0.1:${API_PORT}/health`,
-    env: {API_PORT, CATALOG_SOURCE: ''},
-    timeout: SERVER_START_TIMEOUT_MS,
-  },
-  {
-    command: 'npm run --silent dev:preview -- --env e2e',
-    url: `http://127.0.0.1:${PREVIEW_PORT}/main.js`,
-    env: {API_PORT, PREVIEW_PORT},
-    timeout: SERVER_START_TIMEOUT_MS,
-  },
-];
+const webServer = {
+  command: 'npm run --silent dev',
+  url: `http://127.0.0.1:${PREVIEW_PORT}/main.js`,
+  env: {E2E: '1', API_PORT, PREVIEW_PORT, CATALOG_SOURCE: ''},
+  timeout: SERVER_START_TIMEOUT_MS,
+};
 
 export default defineConfig({
   fullyParallel: true,

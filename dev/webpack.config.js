@@ -1,5 +1,6 @@
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
+const waitOn = require('wait-on');
 const webpack = require('webpack');
 
 const rootDirectory = path.resolve(__dirname, '..');
@@ -36,8 +37,20 @@ const babelLoader = {
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8080);
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 
-// `--env e2e` builds once, without source maps or the reload client, so that pages load quickly.
-module.exports = ({e2e: isE2e = false}) => ({
+// The end-to-end tests get one build, with neither source maps nor the reload client.
+const isE2e = process.env.E2E === '1';
+
+/** Holds every request, and the printed address, until the API has imported its catalog. */
+function addApiWait(middlewares) {
+  const apiReady = waitOn({resources: [`tcp:127.0.0.1:${API_PORT}`]});
+  apiReady.then(() => console.log(`Preview: http://127.0.0.1:${PREVIEW_PORT}`));
+  return [
+    (request, response, next) => apiReady.then(() => next()),
+    ...middlewares,
+  ];
+}
+
+module.exports = {
   mode: 'development',
   context: rootDirectory,
   entry: './dev/preview/index.tsx',
@@ -114,6 +127,6 @@ module.exports = ({e2e: isE2e = false}) => ({
     liveReload: !isE2e,
     // Whatever webpack does not serve goes to the API, so the preview has a single origin.
     proxy: [{context: () => true, target: `http://127.0.0.1:${API_PORT}`}],
-    onListening: () => console.log(`Preview: http://127.0.0.1:${PREVIEW_PORT}`),
+    setupMiddlewares: addApiWait,
   },
-});
+};
