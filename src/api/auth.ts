@@ -7,6 +7,7 @@ import {useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {startSessionAtom, updateMemberAtom} from '@/atoms/session';
+import {pendingSignInAtom} from '@/features/signIn/pendingSignIn';
 import {selectLanguage} from '@/locales/i18n';
 
 import {useApi} from './ApiProvider';
@@ -35,9 +36,12 @@ export function useVerifyCodeMutation(): UseMutationResult<
 > {
   const api = useApi();
   const startSession = useSetAtom(startSessionAtom);
+  const setPendingSignIn = useSetAtom(pendingSignInAtom);
   return useMutation({
-    mutationFn: async verification =>
-      startSession((await api.verifyCode(verification)).data),
+    mutationFn: async verification => {
+      await startSession((await api.verifyCode(verification)).data);
+      setPendingSignIn(null);
+    },
   });
 }
 

@@ -2,6 +2,7 @@
 import type {RequestFailure} from '@/api/errors';
 import type {ApiErrorCode} from '@/api/generated/model';
 
+import type {ReviewPhoto} from './reviewValues';
 import type {
   FailureReason,
   PhotoRefusal,
@@ -99,4 +100,13 @@ export function findNextEntry(
   return entries
     .filter(entry => !isAwaitingMember(entry))
     .sort((first, second) => getSendTime(first) - getSendTime(second))[0];
+}
+
+export function excludeRefusedPhotos(
+  photos: ReviewPhoto[],
+  entry: QueuedReview | undefined,
+): ReviewPhoto[] {
+  const refusals =
+    entry?.state.type === 'photosRefused' ? entry.state.refusals : [];
+  return photos.filter(({id}) => !refusals.some(({photoId}) => photoId === id));
 }

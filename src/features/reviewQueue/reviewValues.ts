@@ -52,6 +52,8 @@ export const FEATURE_BY_DETAIL = {
   doorWidthRange: 'wideDoors',
 } as const satisfies Record<DetailName, Feature>;
 
+export const DETAIL_NAMES = Object.keys(FEATURE_BY_DETAIL) as DetailName[];
+
 const DETAIL_OPTIONS: {
   [Name in DetailName]: Partial<
     Record<Answer, NonNullable<AccessDetails[Name]>[]>

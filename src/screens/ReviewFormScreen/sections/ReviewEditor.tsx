@@ -1,0 +1,140 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useSetAtom} from 'jotai';
+import {FormProvider, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import type {Place} from '@/api/generated/model';
+import {ConfirmationSheet} from '@/components/ConfirmationSheet';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {SectionBand} from '@/components/Separators';
+import {removeDraftAtom} from '@/features/reviewQueue/drafts';
+import {discardReviewAtom, useQueuedReview} from '@/features/reviewQueue/queue';
+import {
+  excludeRefusedPhotos,
+  isAwaitingMember,
+} from '@/features/reviewQueue/queueRules';
+import type {ReviewValues} from '@/features/reviewQueue/reviewValues';
+import {useToast} from '@/hooks/useToast';
+
+import {DeleteButton} from '../components/DeleteButton';
+import {DiscardButton} from '../components/DiscardButton';
+import {SubmitButton} from '../components/SubmitButton';
+import {useDraft} from '../hooks/useDraft';
+import {useErrorHighlights} from '../hooks/useErrorHighlights';
+import type {FormSource} from '../hooks/useFormSource';
+import {useLeaveGuard} from '../hooks/useLeaveGuard';
+import {useSubmission} from '../hooks/useSubmission';
+import {ConflictPrompt} from '../modals/ConflictPrompt';
+import {reviewFormSchema} from '../validation';
+import {FeaturesSection} from './FeaturesSection';
+import {NoticesSection} from './NoticesSection';
+import {PhotosSection} from './PhotosSection';
+import {ScoreSection} from './ScoreSection';
+import {VisitSection} from './VisitSection';
+
+interface ReviewEditorProps {
+  source: FormSource;
+  /** The latest card, which may arrive after the form has started. */
+  place: Place | undefined;
+  isSignedIn: boolean;
+}
+
+export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
+  const {draft} = source;
+  const {t} = useTranslation('review');
+  const showToast = useToast();
+  const removeDraft = useSetAtom(removeDraftAtom);
+  const discardReview = useSetAtom(discardReviewAtom);
+  const entry = useQueuedReview(draft.place.id);
+  const isEdit =
+    entry && isAwaitingMember(entry) ? entry.isPosted : draft.isPosted;
+
+  const form = useForm<ReviewValues>({
+    defaultValues: draft.values,
+    resolver: valibotResolver(reviewFormSchema),
+    mode: 'onChange',
+    shouldFocusError: false,
+  });
+  const {isChanged, markSaved} = useDraft(form, source);
+  const {isAsking, leave, stay} = useLeaveGuard(isChanged && isSignedIn);
+  const {scrollViewRef, scrollToErrors} = useErrorHighlights(form, entry);
+  const {submit, isSending} = useSubmission(draft, result => {
+    const postedMessage = t(isEdit ? 'saved' : 'posted');
+    showToast(result === 'queued' ? t('queue.queued') : postedMessage);
+    // Changes made while the review was being sent keep the form open.
+    if (!isChanged) {
+      leave();
+    }
+  });
+
+  const submitForm = form.handleSubmit(
+    values => {
+      markSaved();
+      submit({...values, photos: excludeRefusedPhotos(values.photos, entry)});
+    },
+    errors => scrollToErrors(Object.keys(errors)),
+  );
+
+  const discardAndLeave = () => {
+    discardReview(draft);
+    leave();
+  };
+
+  if (!isSignedIn) {
+    return null;
+  }
+  const postedReview = place?.ownReview;
+  const isDeletable = isEdit && postedReview?.status !== 'removed';
+  return (
+    <FormProvider {...form}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        actions={
+          <SubmitButton
+            isEdit={isEdit}
+            isSending={isSending}
+            onPress={() => submitForm()}
+          />
+        }>
+        <NoticesSection
+          entry={isSending ? undefined : entry}
+          isDraftRestored={source.isDraftRestored}
+          isListed={place?.isListed ?? true}
+        />
+        <ScoreSection isEdit={isEdit} />
+        <SectionBand />
+        <FeaturesSection />
+        <SectionBand />
+        <PhotosSection entry={entry} />
+        <SectionBand />
+        <VisitSection />
+        {isDeletable && (
+          <DeleteButton
+            review={{id: (entry ?? draft).reviewId, placeId: draft.place.id}}
+            onDelete={discardAndLeave}
+          />
+        )}
+        {!isDeletable && entry && !isSending && (
+          <DiscardButton onDiscard={discardAndLeave} />
+        )}
+      </ScreenScrollView>
+      {entry?.state.type === 'conflict' && (
+        <ConflictPrompt entry={entry} onDiscard={discardAndLeave} />
+      )}
+      {isAsking && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('leave.title')}
+          message={t('leave.message')}
+          confirmTitle={t('leave.confirm')}
+          cancelTitle={t('leave.cancel')}
+          onConfirm={() => {
+            removeDraft(draft);
+            leave();
+          }}
+          onCancel={stay}
+        />
+      )}
+    </FormProvider>
+  );
+}
