@@ -169,11 +169,11 @@ TAG_SELECTORS: dict[Category, dict[Subcategory, str]] = {
         Subcategory.MUSEUM: "tourism=museum",
         Subcategory.GALLERY: "tourism=gallery",
         Subcategory.THEATRE: "amenity=theatre|concert_hall|music_venue",
-        Subcategory.CINEMA: "amenity=cinema",
+        Subcategory.CINEMA: "amenity=cinema|planetarium",
         Subcategory.LIBRARY: "amenity=library",
         Subcategory.PLACE_OF_WORSHIP: "amenity=place_of_worship|monastery",
         Subcategory.ATTRACTION: "tourism=attraction",
-        Subcategory.OTHER_CULTURE: "amenity=arts_centre|exhibition_centre|conference_centre|planetarium",
+        Subcategory.OTHER_CULTURE: "amenity=arts_centre|exhibition_centre|conference_centre",
     },
     Category.TRANSPORT: {
         Subcategory.TRAIN_STATION: "railway=station|halt",
@@ -192,7 +192,7 @@ TAG_SELECTORS: dict[Category, dict[Subcategory, str]] = {
         Subcategory.COMMUNITY_CENTRE: "amenity=community_centre|social_centre",
         Subcategory.TOURIST_OFFICE: "",
         Subcategory.PUBLIC_TOILET: "amenity=toilets",
-        Subcategory.OTHER_PUBLIC_OFFICE: "office=government|diplomatic amenity=public_building|embassy",
+        Subcategory.OTHER_PUBLIC_OFFICE: "office=government|diplomatic amenity=public_building",
     },
     Category.LEISURE: {
         Subcategory.PARK: "leisure=park|garden",

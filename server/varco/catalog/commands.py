@@ -41,9 +41,11 @@ def import_extract(file: Path, region: str | None) -> None:
 def format_counts(counts: ImportCounts) -> str:
     addresses, changes = counts.addresses, counts.changes
     return (
-        f"Imported region {counts.region_name}: {counts.place_count:,} places, "
-        f"{addresses.street_count:,} streets, {addresses.house_number_count:,} house numbers, "
-        f"{addresses.town_count:,} towns, {addresses.named_object_count:,} other named objects\n"
-        f"Places: {changes.added_count:,} added, {changes.updated_count:,} updated, "
-        f"{changes.deleted_count:,} deleted, {changes.unlisted_count:,} kept for their reviews"
+        f"Imported region {counts.region_name}\n"
+        f"Places: {counts.place_count:,} ({changes.added_count:,} added, "
+        f"{changes.updated_count:,} updated, {changes.deleted_count:,} deleted, "
+        f"{changes.unlisted_count:,} unlisted and kept for their reviews)\n"
+        f"Towns: {addresses.town_count:,}, streets: {addresses.street_count:,}, "
+        f"house numbers: {addresses.house_number_count:,}, "
+        f"other named objects: {addresses.named_object_count:,}"
     )

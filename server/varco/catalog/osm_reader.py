@@ -2,9 +2,11 @@
 
 from collections.abc import Iterator
 from datetime import date
+from itertools import islice
 from pathlib import Path
 from typing import Any, NamedTuple
 
+import orjson
 import osmium
 import shapely
 from osmium.filter import GeoInterfaceFilter, IdFilter, InvertFilter, KeyFilter, TagFilter
@@ -12,6 +14,7 @@ from osmium.osm import NODE, RELATION, WAY
 
 from varco.catalog.errors import CatalogImportError
 
+FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
 # An object with none of these keys has no use in the catalog.
 RELEVANT_KEYS = ("name", "brand", "addr:housenumber")
 AREA_RELATION_TYPES = frozenset({"multipolygon", "boundary", "site", "building"})
@@ -48,6 +51,9 @@ class OsmReader:
 
     def __init__(self, path: Path, temporary_directory: Path) -> None:
         self._path = path
+        # Absolute, because libosmium downloads a path that starts with a URL scheme.
+        self._file = osmium.io.File(path.absolute(), split_file_name(path)[1])
+        self._geojson_factory = osmium.geom.GeoJSONFactory()
         self._locations = osmium.index.create_map(
             f"sparse_file_array,{temporary_directory / 'locations'}"
         )
@@ -56,7 +62,7 @@ class OsmReader:
 
     def read_objects(self) -> Iterator[OsmObject]:
         try:
-            if osmium.FileProcessor(self._path).header.has_multiple_object_versions:
+            if osmium.FileProcessor(self._file).header.has_multiple_object_versions:
                 raise CatalogImportError(
                     f"{self._path} is a change or history file, not an extract"
                 )
@@ -71,7 +77,7 @@ class OsmReader:
             ) from error
 
     def _iterate(self, entity: Any, *handlers: Any) -> Iterator[Any]:
-        with osmium.io.Reader(self._path, entity) as reader:
+        with osmium.io.Reader(self._file, entity) as reader:
             yield from osmium.OsmFileIterator(reader, *handlers)
 
     def _read_nodes(self) -> Iterator[OsmObject]:
@@ -84,21 +90,30 @@ class OsmReader:
             yield OsmObject(f"osm:n{node.id}", tags, lat, lng, [], None, _get_edit_date(node, tags))
 
     def _read_ways(self) -> Iterator[OsmObject]:
-        for way, tags, points in self._iterate_ways(_build_relevance_filter()):
+        for way, points in self._iterate_ways(_build_relevance_filter()):
+            tags = _read_tags(way)
             is_area = len(points) > 3 and points[0] == points[-1] and "highway" not in tags
             area = shapely.polygons(points) if is_area else None
             lat, lng = _find_inner_point(area) if area else _find_middle_point(points)
             edit_date = _get_edit_date(way, tags)
             yield OsmObject(f"osm:w{way.id}", tags, lat, lng, points, area, edit_date)
 
-    def _iterate_ways(self, way_filter: Any) -> Iterator[tuple[osmium.osm.Way, Tags, Points]]:
-        geo_filter = GeoInterfaceFilter(drop_invalid_geometries=False)
-        for way in self._iterate(WAY, way_filter, self._location_handler, geo_filter):
-            if feature := getattr(way, "__geo_interface__", None):
-                yield way, feature["properties"], feature["geometry"]["coordinates"]
-            # A clipped extract may have too few of the way's nodes for a line.
-            elif points := [[node.lon, node.lat] for node in way.nodes if node.location.valid()]:
-                yield way, dict(way.tags), points
+    def _iterate_ways(self, way_filter: Any) -> Iterator[tuple[osmium.osm.Way, Points]]:
+        for way in self._iterate(WAY, way_filter, self._location_handler):
+            try:
+                points = orjson.loads(self._geojson_factory.create_linestring(way))["coordinates"]
+            except (osmium.InvalidLocationError, RuntimeError):
+                points = self._list_located_points(way)
+            if points:
+                yield way, points
+
+    def _list_located_points(self, way: osmium.osm.Way) -> Points:
+        """Return what a clipped extract has of a way that is no complete line."""
+        if any(node.ref < 0 for node in way.nodes):
+            raise CatalogImportError(
+                f"{self._path} has negative node ids in way {way.id}; run `osmium renumber` on it"
+            )
+        return [[node.lon, node.lat] for node in way.nodes if node.location.valid()]
 
     def _read_relations(self) -> Iterator[OsmObject]:
         relations = list(self._read_area_relations())
@@ -107,7 +122,7 @@ class OsmReader:
         )
         lines = {
             way.id: shapely.linestrings(points) if len(points) > 1 else shapely.Point(points[0])
-            for way, _, points in self._iterate_ways(way_filter)
+            for way, points in self._iterate_ways(way_filter)
         }
         for relation in relations:
             members = list(map(lines.get, relation.outer_way_ids))
@@ -120,7 +135,7 @@ class OsmReader:
 
     def _read_area_relations(self) -> Iterator[Relation]:
         for relation in self._iterate(RELATION, _build_relevance_filter()):
-            tags = dict(relation.tags)
+            tags = _read_tags(relation)
             if tags.get("type") not in AREA_RELATION_TYPES:
                 continue
             if "boundary" in tags and not is_municipality(tags) and "leisure" not in tags:
@@ -144,6 +159,14 @@ class OsmReader:
         return shapely.Point(location.lon, location.lat) if location.valid() else None
 
 
+def split_file_name(path: Path) -> tuple[str, str]:
+    """Return (`Italy`, `osm.pbf`) for `Italy.OSM.pbf`. The format is empty if unrecognized."""
+    base_path = path
+    while base_path.suffix.lower() in FILE_SUFFIXES:
+        base_path = base_path.with_suffix("")
+    return base_path.name, path.name.removeprefix(base_path.name).lower().lstrip(".")
+
+
 def is_municipality(tags: Tags) -> bool:
     return (
         tags.get("boundary") == "administrative"
@@ -156,6 +179,11 @@ def _build_relevance_filter() -> Any:
     return InvertFilter(
         InvertFilter(KeyFilter(*RELEVANT_KEYS)), InvertFilter(TagFilter(("amenity", "toilets")))
     )
+
+
+def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
+    # The count avoids the iterator's final C++ exception, which costs more than all the tags.
+    return dict(islice(osm_object.tags, len(osm_object.tags)))
 
 
 def _assemble_relation(relation: Relation, parts: list[shapely.Geometry]) -> OsmObject:

@@ -22,16 +22,18 @@ PARSED_COLUMNS = (
 )
 
 # The remaining object of a duplicate pair takes the values that only the other one has.
-INHERITED_COLUMNS = (
-    "street_address",
-    *(name for name in PlaceColumns._fields if name not in ("category", "subcategory")),
+INHERIT_VALUES_SQL = ", ".join(
+    f"{name} = coalesce(remaining.{name}, removed.{name})"
+    for name in ("street_address", *PlaceColumns._fields)
 )
 
 # `position` and `outline` are in Mercator metres; `scale` is Mercator metres per metre.
 CREATE_PARSED_PLACES_SQL = f"""
 CREATE TEMPORARY TABLE parsed_place (
     id uuid, provider_place_id text, name text, alternative_names text[], lat float, lng float,
-    town_name text, street_address text, outline polygon, category text, subcategory text, phone text,
+    position point GENERATED ALWAYS AS (
+        {MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)
+    ) STORED,
     website text, opening_hours text, level text, toilet_access text, has_toilet_fee boolean,
     osm_wheelchair text, osm_toilets_wheelchair text, osm_date date,
     position point GENERATED ALWAYS AS ({MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)) STORED,
@@ -66,11 +68,12 @@ WITH pair AS (
     WHERE area.outline IS NOT NULL
 ), removed AS (
     DELETE FROM parsed_place USING pair
-    WHERE id = CASE WHEN NOT is_area_reviewed THEN area_id WHEN NOT is_node_reviewed THEN node_id END
+    WHERE id = CASE WHEN NOT is_area_reviewed THEN area_id
+                    WHEN NOT is_node_reviewed THEN node_id END
     RETURNING parsed_place.*, CASE WHEN id = area_id THEN node_id ELSE area_id END AS remaining_id
 )
 UPDATE parsed_place AS remaining
-SET {", ".join(f"{name} = coalesce(remaining.{name}, removed.{name})" for name in INHERITED_COLUMNS)}
+SET {INHERIT_VALUES_SQL}
 FROM removed WHERE remaining.id = removed.remaining_id
 """
 

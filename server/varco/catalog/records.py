@@ -15,45 +15,17 @@ from varco.catalog.osm_reader import OsmObject, Tags, is_municipality
 from varco.catalog.tags import get_first_value, get_keyword, get_text
 from varco.catalog.towns import TOWN_KINDS, Town, TownLocator
 
-STREET_TYPES = frozenset(
-    [
-        "motorway",
-        "trunk",
-        "primary",
-        "secondary",
-        "tertiary",
-        "unclassified",
-        "residential",
-        "living_street",
-        "pedestrian",
-        "service",
-        "road",
-        "track",
-        "footway",
-        "path",
-        "cycleway",
-        "steps",
-    ]
-)
+STREET_TYPES = {
+    *("motorway", "trunk", "primary", "secondary", "tertiary", "unclassified", "residential"),
+    *("living_street", "pedestrian", "service", "road", "track", "footway", "path", "cycleway"),
+    "steps",
+}
 # A named object needs one of these keys, and none of the excluded ones.
-NAMED_OBJECT_KEYS = frozenset(
-    [
-        "amenity",
-        "building",
-        "craft",
-        "historic",
-        "landuse",
-        "leisure",
-        "man_made",
-        "natural",
-        "office",
-        "place",
-        "tourism",
-    ]
-)
-EXCLUDED_OBJECT_KEYS = frozenset(
-    ["highway", "information", "power", "public_transport", "railway", "route", "waterway"]
-)
+NAMED_OBJECT_KEYS = {
+    *("amenity", "building", "craft", "historic", "landuse", "leisure", "man_made", "natural"),
+    *("office", "place", "tourism"),
+}
+EXCLUDED_OBJECT_KEYS = {"highway", "information", "public_transport", "railway", "waterway"}
 
 RecordT = TypeVar("RecordT")
 

@@ -14,7 +14,7 @@ from varco.catalog.address_loader import AddressCounts, load_addresses
 from varco.catalog.bulk import execute_sql
 from varco.catalog.errors import CatalogImportError
 from varco.catalog.models import CatalogRegion
-from varco.catalog.osm_reader import OsmObject, OsmReader
+from varco.catalog.osm_reader import OsmObject, OsmReader, split_file_name
 from varco.catalog.place_merge import PlaceChanges, merge_places
 from varco.catalog.place_staging import stage_places
 from varco.catalog.records import Extract
@@ -23,7 +23,6 @@ from varco.search.indexing import index_region_addresses
 from varco.transactions import commit_transaction
 
 GC_THRESHOLD = 500_000
-FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
 
 # The table lock queues imports behind each other; nothing else writes to catalog_region.
 BEGIN_IMPORT_SQL = """
@@ -64,12 +63,12 @@ def import_catalog(
     """
     progress = progress or ImportProgress()
     _validate_file(path)
-    region_name = derive_region_name(path) if region_name is None else region_name.strip()
+    region_name = split_file_name(path)[0] if region_name is None else region_name.strip()
     if not region_name:
         raise CatalogImportError("The region name must not be blank")
     with _defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
         directory = Path(directory_name)
-        objects = OsmReader(path.absolute(), directory).read_objects()
+        objects = OsmReader(path, directory).read_objects()
         extract = Extract(progress.track_objects(objects), directory)
         if extract.is_empty():
             raise CatalogImportError(f"{path} contains no places, streets, addresses or towns")
@@ -81,13 +80,6 @@ def import_catalog(
             raise
     db.session.expire_all()
     return counts
-
-
-def derive_region_name(path: Path) -> str:
-    """Return `italy-latest` for `italy-latest.osm.pbf`."""
-    while path.suffix in FILE_SUFFIXES:
-        path = path.with_suffix("")
-    return path.name
 
 
 @contextmanager
