@@ -71,6 +71,8 @@ GOOD_MATCH = 1.7
 MAX_TEXT_COST = 3.6
 TEXT_COST_MARGIN = 1.1
 TOTAL_COST_MARGIN = 2.7
+# An interpretation with a town is skipped when it exceeds the best match without one by this.
+TOWN_COST_MARGIN = 0.2
 
 
 def compute_distance_cost(

@@ -1,17 +1,19 @@
 """Reads entries from the search index."""
 
-import json
 import uuid
 from collections.abc import Sequence
 from typing import NamedTuple
 
+import orjson
 from sqlalchemy import text
 
 from varco.coordinates import Coordinates
 from varco.extensions import db
+from varco.search.tsquery import match_all
 
 # Bounds the work on a very common word when the nearer cells have no match.
 MAX_SCANNED_ROW_COUNT = 2000
+WHOLE_WORLD = ""
 
 
 class Entry(NamedTuple):
@@ -35,30 +37,38 @@ class Entry(NamedTuple):
     def coordinates(self) -> Coordinates:
         return Coordinates(self.lat, self.lng)
 
+    @property
+    def is_municipality(self) -> bool:
+        return self.town_kind in ("city", "town", "village")
+
     def list_variant_words(self) -> list[list[str]]:
         return [variant.split() for variant in self.name_variants]
 
 
 class Lookup(NamedTuple):
-    """Asks for the `row_limit` entries nearest to `origin`, from each tsquery in turn."""
+    """Asks for the `row_limit` entries that match `tsquery` and are nearest to `origin`."""
 
-    tsqueries: list[str]
+    tsquery: str
     origin: Coordinates | None
     row_limit: int
+    # tsqueries of map cells, from the smallest; each area contains the one before it.
+    areas: Sequence[str] = (WHOLE_WORLD,)
 
 
-# The outer LIMIT stops the nested loop, so a tsquery runs only if the earlier ones fell short.
+# The outer LIMIT stops the nested loop, so an area is read only if the smaller ones fell short.
 SELECT_ENTRIES = text(f"""
     SELECT lookup.index, entry.*
-    FROM json_to_recordset(:lookups)
-        AS lookup(index int, tsqueries tsquery[], lat float, lng float, row_limit int),
+    FROM json_to_recordset(:lookups) AS lookup(
+        index int, tsqueries tsquery[], inner_areas tsquery[], lat float, lng float, row_limit int
+    ),
     LATERAL (
         SELECT nearest.*
-        FROM unnest(lookup.tsqueries) AS tsquery,
+        FROM unnest(lookup.tsqueries, lookup.inner_areas) AS ring(tsquery, inner_area),
         LATERAL (
             SELECT * FROM (
                 SELECT {", ".join(Entry._fields)} FROM search_entry
-                WHERE keys @@ tsquery LIMIT {MAX_SCANNED_ROW_COUNT}
+                WHERE keys @@ ring.tsquery AND (keys @@ ring.inner_area) IS NOT TRUE
+                LIMIT {MAX_SCANNED_ROW_COUNT}
             ) AS scanned
             ORDER BY
                 sqrt(((lng - lookup.lng) * cosd(lookup.lat)) ^ 2 + (lat - lookup.lat) ^ 2)
@@ -82,10 +92,17 @@ def select_entries(lookups: Sequence[Lookup]) -> list[list[Entry]]:
     if not lookups:
         return results
     records = [
-        {"index": index, "tsqueries": lookup.tsqueries, "row_limit": lookup.row_limit}
+        {
+            "index": index,
+            "tsqueries": [match_all([lookup.tsquery, area]) for area in lookup.areas],
+            "inner_areas": [None, *lookup.areas[:-1]],
+            "row_limit": lookup.row_limit,
+        }
         | (lookup.origin._asdict() if lookup.origin else {})
         for index, lookup in enumerate(lookups)
     ]
-    for row in db.session.execute(SELECT_ENTRIES, {"lookups": json.dumps(records)}).all():
+    for row in db.session.execute(
+        SELECT_ENTRIES, {"lookups": orjson.dumps(records).decode()}
+    ).all():
         results[row[0]].append(Entry._make(row[1:]))
     return results

@@ -1,14 +1,14 @@
 """Builds the search index from the catalog, inside the import's transaction."""
 
 import uuid
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator
+from functools import lru_cache
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, Select, delete, func, select, text
+from sqlalchemy import Row, Select, Text, cast, delete, func, select, text
 
 from varco.catalog.bulk import BATCH_SIZE, copy_rows, format_array, iterate_batches
 from varco.catalog.models import (
-    AddressKind,
     CatalogNamedObject,
     CatalogPlace,
     CatalogStreet,
@@ -27,7 +27,7 @@ INSERT_WORDS = text("""
 
 
 class EntryRow(NamedTuple):
-    """The columns of `SearchEntry`, with the last two in PostgreSQL's text form."""
+    """The columns of `SearchEntry`, as COPY reads them."""
 
     entry_type: EntryType
     name: str | None
@@ -38,8 +38,8 @@ class EntryRow(NamedTuple):
     keys: str
     prominence: float = 1
     region_id: int | None = None
-    place_id: uuid.UUID | None = None
-    street_id: int | None = None
+    place_id: str | None = None
+    street_id: str | None = None
     subcategory: str | None = None
     town_kind: str | None = None
     address: str | None = None
@@ -65,35 +65,55 @@ def index_places(place_ids: Select[uuid.UUID]) -> None:
 def _build_address_rows(region_id: int, vocabulary: set[str]) -> Iterator[EntryRow]:
     for town in _stream_region_rows(CatalogTown, region_id, CatalogTown.kind):
         variants = derive_name_variants([town.name, *town.alternative_names])
-        town_keys = [key for variant in variants for key in keys.list_town_keys(variant.split())]
-        yield _build_row(EntryType.TOWN, town, vocabulary, town_keys)._replace(
-            region_id=region_id, town_kind=town.kind, prominence=get_town_size(town.kind).prominence
+        town_keys = " ".join(
+            key for variant in variants for key in keys.list_town_keys(variant.split())
         )
-    street_keys = [keys.format_type_key(EntryType.STREET)]
+        prominence = get_town_size(town.kind).prominence
+        yield _build_row(
+            EntryType.TOWN,
+            town,
+            vocabulary,
+            town_keys,
+            region_id=region_id,
+            town_kind=town.kind,
+            prominence=prominence,
+        )
+    street_key = keys.format_type_key(EntryType.STREET)
     for street in _stream_region_rows(CatalogStreet, region_id):
-        row = _build_row(EntryType.STREET, street, vocabulary, street_keys)
-        yield row._replace(region_id=region_id, street_id=street.id)
-    for named_object in _stream_region_rows(CatalogNamedObject, region_id):
-        yield _build_row(EntryType.NAMED_OBJECT, named_object, vocabulary)._replace(
-            region_id=region_id
+        yield _build_row(
+            EntryType.STREET,
+            street,
+            vocabulary,
+            street_key,
+            region_id=region_id,
+            street_id=street.id,
         )
+    for named_object in _stream_region_rows(CatalogNamedObject, region_id):
+        yield _build_row(EntryType.NAMED_OBJECT, named_object, vocabulary, "", region_id=region_id)
 
 
 def _build_place_rows(place_ids: Select[uuid.UUID], vocabulary: set[str]) -> Iterator[EntryRow]:
-    statement = _select_named_rows(
-        CatalogPlace, CatalogPlace.subcategory, CatalogPlace.address, CatalogPlace.address_kind
-    ).where(CatalogPlace.id.in_(place_ids), CatalogPlace.is_listed)
-    for place in db.session.execute(statement):
-        place_keys = [keys.format_type_key(place.subcategory), *_list_street_keys(place)]
-        yield _build_row(EntryType.PLACE, place, vocabulary, place_keys)._replace(
-            place_id=place.id, subcategory=place.subcategory, address=place.address
+    statement = _select_named_rows(CatalogPlace, CatalogPlace.subcategory, CatalogPlace.address)
+    statement = statement.where(CatalogPlace.id.in_(place_ids), CatalogPlace.is_listed)
+    for place in db.session.connection().execute(statement):
+        place_id, _, _, town_name, _, _, subcategory, address = place
+        street = address.removesuffix(town_name or "").rstrip("0123456789, ")
+        place_keys = f"{keys.format_type_key(subcategory)} {_format_street_keys(street)}"
+        yield _build_row(
+            EntryType.PLACE,
+            place,
+            vocabulary,
+            place_keys,
+            place_id=place_id,
+            subcategory=subcategory,
+            address=address,
         )
 
 
 def _stream_region_rows(
     model: type[CatalogTown | CatalogStreet | CatalogNamedObject], region_id: int, *columns: Any
 ) -> Iterable[Row[*tuple[Any, ...]]]:
-    return db.session.execute(
+    return db.session.connection().execute(
         _select_named_rows(model, *columns).where(model.region_id == region_id)
     )
 
@@ -104,7 +124,7 @@ def _select_named_rows(
     # In map order, so that the entries of one lookup share few pages.
     return (
         select(
-            model.id,
+            cast(model.id, Text).label("id"),
             model.name,
             model.alternative_names,
             model.town_name,
@@ -117,30 +137,35 @@ def _select_named_rows(
     )
 
 
-def _list_street_keys(place: Row[*tuple[Any, ...]]) -> list[str]:
-    if place.address_kind is AddressKind.TOWN:
-        return []
-    words = split_words(place.address.removesuffix(f", {place.town_name}"))
-    return [keys.format_street_key(form) for word in words for form in (word, *list_aliases(word))]
-
-
 def _build_row(
     entry_type: EntryType,
     source: Row[*tuple[Any, ...]],
     vocabulary: set[str],
-    extra_keys: Sequence[str] = (),
+    extra_keys: str,
+    **columns: Any,
 ) -> EntryRow:
     """Return the row of the catalog's `source`, and add the words of its names to `vocabulary`."""
     _, name, alternative_names, town_name, lat, lng, *_ = source
-    variants = derive_name_variants([name or "", *alternative_names])
-    entry_keys = {*extra_keys, *keys.list_cell_keys(lat, lng)}
-    for variant in variants:
-        words = variant.split()
-        vocabulary.update(words)
-        entry_keys.add(keys.format_name_key(words))
-        entry_keys.update(*map(keys.list_word_keys, words))
-    return EntryRow(
-        entry_type, name, town_name, lat, lng, format_array(variants), " ".join(entry_keys)
+    words, name_variants, name_keys = _analyze_names(name or "", *alternative_names)
+    vocabulary.update(words)
+    all_keys = f"{name_keys} {extra_keys} {keys.format_cell_keys(lat, lng)}"
+    return EntryRow(entry_type, name, town_name, lat, lng, name_variants, all_keys, **columns)
+
+
+@lru_cache(maxsize=50_000)
+def _analyze_names(*names: str) -> tuple[tuple[str, ...], str, str]:
+    """Return the words of `names`, the array of their variants, and their keys."""
+    variants = derive_name_variants(names)
+    words = tuple(dict.fromkeys(" ".join(variants).split()))
+    name_keys = [keys.format_name_key(variant.split()) for variant in variants]
+    return words, format_array(variants), " ".join([*name_keys, *map(keys.format_word_keys, words)])
+
+
+@lru_cache(maxsize=50_000)
+def _format_street_keys(street: str) -> str:
+    words = split_words(street)
+    return " ".join(
+        keys.format_street_key(form) for word in words for form in (word, *list_aliases(word))
     )
 
 

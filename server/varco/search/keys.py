@@ -46,9 +46,11 @@ def format_type_key(type_name: str) -> str:
 
 
 @lru_cache(maxsize=100_000)
-def list_word_keys(word: str) -> tuple[str, ...]:
+def format_word_keys(word: str) -> str:
+    """Return the keys of one word of a name, separated by spaces."""
     prefix_lengths = range(1, min(len(word), MAX_PREFIX_LENGTH + 1))
-    return (word, *list_aliases(word), *(format_prefix_key(word[:end]) for end in prefix_lengths))
+    prefix_keys = [format_prefix_key(word[:end]) for end in prefix_lengths]
+    return " ".join([word, *list_aliases(word), *prefix_keys])
 
 
 def list_town_keys(words: Iterable[str]) -> list[str]:
@@ -60,12 +62,20 @@ def list_town_keys(words: Iterable[str]) -> list[str]:
     ]
 
 
-def list_cell_keys(lat: float, lng: float) -> list[str]:
-    """Return the cell that contains the point at each level."""
-    return [
+def format_cell_keys(lat: float, lng: float) -> str:
+    """Return the cell that contains the point at each level, separated by spaces."""
+    finest = CELL_RESOLUTIONS[0]
+    return _format_containing_cells(
+        math.floor(lat * finest) / finest, math.floor(lng * finest) / finest
+    )
+
+
+@lru_cache(maxsize=1000)
+def _format_containing_cells(lat: float, lng: float) -> str:
+    return " ".join(
         f"{level}_{math.floor(lat * resolution)}_{math.floor(lng * resolution)}"
         for level, resolution in enumerate(CELL_RESOLUTIONS)
-    ]
+    )
 
 
 def list_surrounding_cell_keys(origin: Coordinates) -> list[list[str]]:

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from functools import cache, lru_cache
+from functools import cache
 
 from varco.search.lexicon import ABBREVIATIONS, COMPOUND_STREET_TYPES
 
@@ -35,7 +35,7 @@ WORD = re.compile(rf"{NUMBER}(?:{NUMBER_SUFFIX})*|{LETTER}+|(?=\w)[{UNSPACED_SCR
 CONTRACTION = re.compile(r"\b([a-z]{1,2})\.\s?([a-z]{2,3})\b")
 INNER_PUNCTUATION = re.compile(r"['’&.-](?<=\w.)(?=\w)")
 NAME_SEPARATOR = re.compile(r"\s[-–/|]\s|[;()]|(?<=\D{3})/")
-COMPOUND_STREET = re.compile(rf"(?<=\w{{3}})(?:{'|'.join(sorted(COMPOUND_STREET_TYPES))})\b")
+COMPOUND_STREET = re.compile(rf"\B(?:{'|'.join(sorted(COMPOUND_STREET_TYPES))})\b")
 
 
 def fold_text(text: str) -> str:
@@ -52,7 +52,7 @@ def split_words(text: str) -> list[str]:
     folded = fold_text(text)
     if "." in folded:
         folded = CONTRACTION.sub(_join_contraction, folded)
-    return _find_words(COMPOUND_STREET.sub(r" \g<0>", folded))
+    return _find_words(COMPOUND_STREET.sub(_separate_street_type, folded))
 
 
 def derive_name_variants(names: Iterable[str]) -> list[str]:
@@ -65,14 +65,11 @@ def derive_name_variants(names: Iterable[str]) -> list[str]:
     return [variant for variant in dict.fromkeys(variants) if variant]
 
 
-@lru_cache(maxsize=50_000)
 def _list_spellings(name: str) -> tuple[str, ...]:
     lowercase = name.lower()
-    spellings = (
-        lowercase,
-        INNER_PUNCTUATION.sub("", lowercase),
-        lowercase.translate(UMLAUT_SPELLINGS),
-    )
+    spellings = [lowercase, INNER_PUNCTUATION.sub("", lowercase)]
+    if not lowercase.isascii():
+        spellings.append(lowercase.translate(UMLAUT_SPELLINGS))
     word_lists = [split_words(spelling) for spelling in dict.fromkeys(spellings)]
     if not COMPOUND_STREET_TYPES.isdisjoint(word_lists[0]):
         # Kept unsplit as well, so that the unfinished "romstra" is a prefix of a word.
@@ -91,6 +88,10 @@ def list_alphabet(block_index: int) -> str:
 
 def _find_words(folded_text: str) -> list[str]:
     return ["".join(word.split())[:MAX_WORD_LENGTH] for word in WORD.findall(folded_text)]
+
+
+def _separate_street_type(match: re.Match[str]) -> str:
+    return f" {match[0]}"
 
 
 def _join_contraction(match: re.Match[str]) -> str:

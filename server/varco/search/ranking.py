@@ -98,7 +98,7 @@ def _compute_type_cost(interpretation: Interpretation, entry: Entry) -> float:
     if entry.entry_type == EntryType.STREET:
         return 0.0
     if entry.entry_type == EntryType.TOWN:
-        return costs.MUNICIPALITY if entry.prominence > 1 else costs.DISTRICT
+        return costs.MUNICIPALITY if entry.is_municipality else costs.DISTRICT
     if entry.entry_type == EntryType.NAMED_OBJECT:
         return costs.NAMED_OBJECT
     if any(term.is_street_type for term in interpretation.name_terms[:1]):

@@ -1,14 +1,15 @@
 """Fetches the candidate entries for each interpretation, nearest first."""
 
-import itertools
+from collections.abc import Iterator
+from typing import NamedTuple
 
 from varco.coordinates import Coordinates
 from varco.search import keys
-from varco.search.entries import Entry, Lookup, select_entries
+from varco.search.entries import WHOLE_WORLD, Entry, Lookup, select_entries
 from varco.search.interpretations import Interpretation
 from varco.search.models import EntryType
 from varco.search.terms import Term, is_generic
-from varco.search.tsquery import match_all, match_any, match_any_key, match_key_prefix, match_none
+from varco.search.tsquery import match_all, match_any, match_any_key, match_key_prefix
 
 WHOLE_NAME_ROW_LIMIT = 4
 WORD_ROW_LIMIT = 12
@@ -16,35 +17,25 @@ WORD_ROW_LIMIT = 12
 TOWN_LEVEL_COUNT = 3
 
 
+class Request(NamedTuple):
+    interpretation: Interpretation
+    name_clause: str
+    row_limit: int = WORD_ROW_LIMIT
+
+
 def fetch_candidates(
     interpretations: list[Interpretation], proximity: Coordinates | None
 ) -> list[tuple[Interpretation, Entry]]:
-    def fetch_entries(requests: list[tuple[Interpretation, str, int]]) -> list[list[Entry]]:
-        return select_entries([_build_lookup(*request, proximity) for request in requests])
+    def fetch_entries(requests: list[Request]) -> list[tuple[Interpretation, list[Entry]]]:
+        results = select_entries([_build_lookup(request, proximity) for request in requests])
+        return list(zip([request.interpretation for request in requests], results, strict=True))
 
-    loose_requests = [
-        (option, _match_loosely(option), WORD_ROW_LIMIT) for option in interpretations
-    ]
-    loose_results = fetch_entries(loose_requests)
-    # Where loose matches filled the limit, they may have crowded out better ones further away.
-    strict_requests = [
-        request
-        for option, entries in zip(interpretations, loose_results, strict=True)
-        if option.name_terms and len(entries) == WORD_ROW_LIMIT
-        for request in (
-            (option, _match_whole_words(option), WORD_ROW_LIMIT),
-            (option, _match_whole_name(option), WHOLE_NAME_ROW_LIMIT),
-        )
-    ]
-    results = zip(
-        loose_requests + strict_requests,
-        loose_results + fetch_entries(strict_requests),
-        strict=True,
+    results = fetch_entries([Request(option, _match_loosely(option)) for option in interpretations])
+    results += fetch_entries(
+        [request for result in results for request in _list_strict_requests(*result)]
     )
     pairs = {
-        (option, entry.id): (option, entry)
-        for (option, _, _), entries in results
-        for entry in entries
+        (option, entry.id): (option, entry) for option, entries in results for entry in entries
     }
     return list(pairs.values())
 
@@ -59,15 +50,32 @@ def choose_origin(
     return town.entry.coordinates
 
 
-def _build_lookup(
-    interpretation: Interpretation, name_clause: str, row_limit: int, proximity: Coordinates | None
-) -> Lookup:
+def _list_strict_requests(
+    interpretation: Interpretation, entries: list[Entry]
+) -> Iterator[Request]:
+    """Ask for the better matches that near, loose `entries` may have crowded out of the limit."""
+    if not interpretation.name_terms or len(entries) < WORD_ROW_LIMIT:
+        return
+    variants = [variant for entry in entries for variant in entry.name_variants]
+    if " ".join(term.text for term in interpretation.name_terms) in variants:
+        return
+    yield Request(interpretation, _match_whole_name(interpretation), WHOLE_NAME_ROW_LIMIT)
+    required = _list_required_terms(interpretation)
+    if not any(
+        all(term.word_costs.keys() & variant.split() for term in required) for variant in variants
+    ):
+        yield Request(
+            interpretation, match_all(match_any_key(term.word_costs) for term in required)
+        )
+
+
+def _build_lookup(request: Request, proximity: Coordinates | None) -> Lookup:
+    interpretation, name_clause, row_limit = request
     origin = choose_origin(interpretation, proximity)
-    rings = _list_rings(origin)
-    if interpretation.town:
-        rings = rings[:TOWN_LEVEL_COUNT]
+    blocks = list(map(match_any_key, keys.list_surrounding_cell_keys(origin))) if origin else []
+    areas = blocks[:TOWN_LEVEL_COUNT] if interpretation.town else [*blocks, WHOLE_WORLD]
     clauses = [name_clause, *_list_filters(interpretation)]
-    return Lookup([match_all([*clauses, ring]) for ring in rings], origin, row_limit)
+    return Lookup(match_all(clauses), origin, row_limit, areas)
 
 
 def _match_loosely(interpretation: Interpretation) -> str:
@@ -81,12 +89,6 @@ def _match_loosely(interpretation: Interpretation) -> str:
         return _match_whole_name(interpretation)
     return match_any(
         [match_all(map(_match_prefix, required + unfinished)), _match_whole_name(interpretation)]
-    )
-
-
-def _match_whole_words(interpretation: Interpretation) -> str:
-    return match_all(
-        match_any_key(term.word_costs) for term in _list_required_terms(interpretation)
     )
 
 
@@ -120,14 +122,3 @@ def _list_filters(interpretation: Interpretation) -> list[str]:
         else:
             filters.append(match_any_key(map(keys.format_street_key, term.word_costs)))
     return filters
-
-
-def _list_rings(origin: Coordinates | None) -> list[str]:
-    """Return clauses that divide the world into rings around `origin`, from the inside out."""
-    if origin is None:
-        return [""]
-    blocks = [match_any_key(cells) for cells in keys.list_surrounding_cell_keys(origin)]
-    middle_rings = [
-        match_all([outer, match_none(inner)]) for inner, outer in itertools.pairwise(blocks)
-    ]
-    return [blocks[0], *middle_rings, match_none(blocks[-1])]

@@ -1,5 +1,6 @@
 """Suggestions for a search query."""
 
+import math
 import uuid
 from dataclasses import dataclass
 from enum import StrEnum
@@ -62,11 +63,16 @@ def _search_terms(
 ) -> tuple[list[Interpretation], list[Match]]:
     towns = find_towns(terms, proximity)
     interpretations = list_interpretations(terms, towns)
+    without_town = [option for option in interpretations if not option.town]
     # The index returns the nearest entries, which can leave out a distant city.
-    literal = interpretations[0]
-    town_candidates = [(literal, town.entry) for town in towns if len(town.terms) == len(terms)]
-    candidates = fetch_candidates(interpretations, proximity) + town_candidates
-    return interpretations, rank_candidates(candidates, proximity)
+    whole_towns = [
+        (interpretations[0], town.entry) for town in towns if len(town.terms) == len(terms)
+    ]
+    matches = rank_candidates(fetch_candidates(without_town, proximity) + whole_towns, proximity)
+    # Many words are also some hamlet's name. Skip the towns that could not come near the top.
+    max_cost = matches[0].total_cost + costs.TOWN_COST_MARGIN if matches else math.inf
+    with_town = [option for option in interpretations if option.town and option.cost < max_cost]
+    return interpretations, sort_matches(matches + _find_matches(with_town, proximity))
 
 
 def _find_matches(

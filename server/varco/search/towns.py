@@ -58,11 +58,7 @@ def find_towns(terms: list[Term], proximity: Coordinates | None) -> list[TownMat
     ]
     lookups = [
         Lookup(
-            [
-                match_any_key(
-                    format_town_key(spelling, is_prefix=is_prefix) for spelling in spellings
-                )
-            ],
+            match_any_key(format_town_key(spelling, is_prefix=is_prefix) for spelling in spellings),
             proximity,
             TOWNS_PER_SPAN,
         )
@@ -120,6 +116,6 @@ def _compute_name_cost(
 
 
 def _compute_namesake_cost(town: Entry, proximity: Coordinates | None) -> float:
-    return NAMESAKE_DISTANCE_WEIGHT * costs.compute_distance_cost(
-        proximity, town.coordinates, town.prominence
-    )
+    distance_cost = costs.compute_distance_cost(proximity, town.coordinates, town.prominence)
+    district_cost = 0 if town.is_municipality else costs.DISTRICT
+    return NAMESAKE_DISTANCE_WEIGHT * distance_cost + district_cost

@@ -18,7 +18,3 @@ def match_all(clauses: Iterable[str]) -> str:
 
 def match_any(clauses: Iterable[str]) -> str:
     return "(" + "|".join(clauses) + ")"
-
-
-def match_none(clause: str) -> str:
-    return f"!{clause}"
