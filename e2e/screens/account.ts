@@ -111,12 +111,17 @@ defineScreens('account', {
       .tap();
     await waitForText(context, t('errors.offline'));
   },
-  updates: context =>
-    openProfile(
-      context,
-      'sampleMember',
-      context.t('notifications:updates.title'),
-    ),
+  updates: async ({page, phone, backend, t}) => {
+    const place = await backend.createPlace({name: 'Caffè del Portico'});
+    const [firstReview] = await backend.createReviews(place, [5, 5, 5, 5, 5]);
+    const member = firstReview!.author;
+    await backend.sendNotification(member, 'reminder');
+    await phone.launch({member, near: place});
+    await page.getByRole('button', {name: t('profile:title')}).tap();
+    await page
+      .getByRole('button', {name: t('notifications:updates.title')})
+      .tap();
+  },
   'updates-empty': context =>
     openProfile(context, 'newMember', context.t('notifications:updates.title')),
   moderation: async context => {

@@ -23,9 +23,9 @@ interface OptionTilesProps<Value> {
 }
 
 const MIN_WIDTH_CLASSES = {
-  2: 'min-w-[45%]',
+  2: 'min-w-[48%]',
   3: 'min-w-[30%]',
-  4: 'min-w-[21%]',
+  4: 'min-w-[22%]',
 };
 
 export function OptionTiles<Value extends string | number | boolean | null>({
@@ -54,7 +54,9 @@ export function OptionTiles<Value extends string | number | boolean | null>({
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               className={clsx(
-                'grow flex-row items-center justify-center gap-1 rounded-tile border-[1.5px] px-1 py-3',
+                'grow flex-row items-center justify-center gap-1 rounded-tile border-[1.5px] py-3',
+                // The padding replaces the tick's width, so that selecting moves no tile.
+                isSelected ? 'px-1' : 'px-3.5',
                 isSelected ? 'border-primary bg-primary-soft' : unselectedClass,
               )}>
               {isSelected && <Icon glyph={Check} size={16} color="primary" />}
