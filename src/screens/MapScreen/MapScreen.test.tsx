@@ -4,6 +4,7 @@ import {
   INITIAL_NEEDS,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
+import {pressButton} from '@/testing/actions';
 import {USER_COORDINATE, createTestAdapters} from '@/testing/adapters';
 import {buildUser} from '@/testing/factories';
 import {
@@ -27,10 +28,6 @@ function getMapProps() {
 
 function getLastCamera({MapView}) {
   return MapView.moveCamera.mock.lastCall[0];
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function createAdaptersWithoutFix(status) {

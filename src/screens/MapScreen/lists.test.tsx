@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {NO_FILTERS, filtersAtom} from '@/features/map/filters';
 import {isFitOnlyAtom} from '@/features/map/fitOnly';
@@ -6,6 +6,7 @@ import {
   INITIAL_NEEDS,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
+import {pressButton, pressControl} from '@/testing/actions';
 import {
   advanceTime,
   buildPlaces,
@@ -23,11 +24,6 @@ const FIT_ONLY = [
   [needsProfileAtom, INITIAL_NEEDS],
   [isFitOnlyAtom, true],
 ];
-
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, {name}));
-  await advanceTime(1);
-}
 
 async function findRowNames() {
   const rows = await screen.findAllByRole('button', {name: ROW_LABEL});
@@ -54,7 +50,7 @@ describe('place list', () => {
   it('orders the rows by their exact distance', async () => {
     await renderMap(buildPlaces([{}, {}, {}]).reverse());
 
-    await pressControl('List 3 places');
+    await pressButton('List 3 places');
 
     expect(await findRowNames()).toEqual(['Place 1', 'Place 2', 'Place 3']);
   });
@@ -62,7 +58,7 @@ describe('place list', () => {
   it('sends the position with three decimals', async () => {
     await renderMap([]);
 
-    await pressControl('List places');
+    await pressButton('List places');
 
     expect(listRequestParams('/places/nearby')[0].proximity).toBe(
       '45.000,11.000',
@@ -73,7 +69,7 @@ describe('place list', () => {
     const places = buildPlaces([{...STEP_FREE, reviewCount: 3, avgScore: 4.3}]);
     await renderMap(places, [[needsProfileAtom, INITIAL_NEEDS]]);
 
-    await pressControl('List 1 place');
+    await pressButton('List 1 place');
 
     expect(
       await screen.findByLabelText(
@@ -94,7 +90,7 @@ describe('place list', () => {
           : {places: [unknownPlace], nextCursor: 'next'},
       ]);
 
-    await pressControl('List 2 places');
+    await pressButton('List 2 places');
 
     expect(await findRowNames()).toEqual(['Place 2']);
   });
@@ -105,7 +101,7 @@ describe('place list', () => {
       .onGet('/places/nearby')
       .reply(200, {places: [], nextCursor: 'next'});
 
-    await pressControl('List places');
+    await pressButton('List places');
 
     await screen.findByText(
       'No confirmed fit among the nearest places',
@@ -117,9 +113,9 @@ describe('place list', () => {
 
   it('leads to My needs when there is no profile to fit', async () => {
     await renderMap([]);
-    await pressControl('List places');
+    await pressButton('List places');
 
-    await pressControl('Find places that fit me');
+    await pressButton('Find places that fit me');
 
     expect(
       await screen.findByText('What do you need to get in?'),
@@ -131,17 +127,17 @@ describe('place list', () => {
     mockServer.onGet('/places/nearby').networkError();
     await act(() => adapters.connectivity.onOnlineChange.emit(false));
 
-    await pressControl('List places');
+    await pressButton('List places');
 
     expect(await findRowNames()).toEqual(['Place 1']);
   });
 
   it('returns to the list when a row’s card closes', async () => {
     await renderMap(buildPlaces([{}]));
-    await pressControl('List 1 place');
-    await pressControl(ROW_LABEL);
+    await pressButton('List 1 place');
+    await pressButton(ROW_LABEL);
 
-    await pressControl(/^Close/);
+    await pressButton(/^Close/);
 
     expect(
       await screen.findByRole('heading', {name: '1 place here'}),
@@ -152,13 +148,13 @@ describe('place list', () => {
 describe('filters', () => {
   it.each(['/places', '/places/nearby'])('apply to %s', async path => {
     await renderMap([]);
-    await pressControl('Shops', 'checkbox');
-    await pressControl('Filters · 1');
-    await pressControl('Lift', 'checkbox');
-    await pressControl('Varco badge', 'checkbox');
-    await pressControl('Close');
+    await pressControl('checkbox', 'Shops');
+    await pressButton('Filters · 1');
+    await pressControl('checkbox', 'Lift');
+    await pressControl('checkbox', 'Varco badge');
+    await pressButton('Close');
 
-    await pressControl('List places');
+    await pressButton('List places');
 
     expect(listRequestParams(path).at(-1)).toMatchObject({
       category: ['shops'],
@@ -173,7 +169,7 @@ describe('filters', () => {
       [[filtersAtom, {...NO_FILTERS, hasBadge: true}]],
     );
 
-    await pressControl('Clear filters');
+    await pressButton('Clear filters');
 
     expect(store.get(filtersAtom)).toEqual(NO_FILTERS);
   });
@@ -186,7 +182,7 @@ describe('toilet list', () => {
       [[filtersAtom, {...NO_FILTERS, categories: ['shops']}]],
     );
 
-    await pressControl('Toilets');
+    await pressButton('Toilets');
 
     expect(listRequestParams('/places/nearby')).toEqual([
       {proximity: '45.000,11.000', category: [], feature: ['toilet']},
@@ -207,7 +203,7 @@ describe('toilet list', () => {
         [needsProfileAtom, {...INITIAL_NEEDS, stepTolerance}],
       ]);
 
-      await pressControl('Toilets');
+      await pressButton('Toilets');
 
       expect(await findRowNames()).toEqual(expectedNames);
     },
@@ -218,7 +214,7 @@ describe('toilet list', () => {
       buildPlaces([{toiletAccess: 'customers', hasToiletFee: true}]),
     );
 
-    await pressControl('Toilets');
+    await pressButton('Toilets');
 
     expect(
       await screen.findByLabelText(

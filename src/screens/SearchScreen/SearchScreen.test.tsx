@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressButton} from '@/testing/actions';
 import {USER_COORDINATE} from '@/testing/adapters';
 import {advanceTime, listRequestParams} from '@/testing/map';
 import {mockServer, renderScreen} from '@/testing/render';
@@ -26,10 +27,6 @@ function serveSuggestions(suggestions) {
 async function typeText(text, pauseMs = DEBOUNCE_MS) {
   await fireEvent.changeText(screen.getByRole('searchbox'), text);
   await advanceTime(pauseMs);
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function chooseAddress() {
@@ -97,19 +94,22 @@ it.each([
 );
 
 it('discards a response that arrives after a newer one', async () => {
-  const slowResponse = Promise.withResolvers();
+  let resolveSlowResponse;
+  const slowResponse = new Promise(resolve => {
+    resolveSlowResponse = resolve;
+  });
   mockServer
     .onGet('/search')
     .reply(({params}) =>
       params.q === 'via'
-        ? slowResponse.promise
+        ? slowResponse
         : [200, {suggestions: [buildAddress('Via Roma')]}],
     );
   await renderScreen('Search');
   await typeText('via');
   await typeText('via roma');
 
-  slowResponse.resolve([200, {suggestions: [buildAddress('Via Verdi')]}]);
+  resolveSlowResponse([200, {suggestions: [buildAddress('Via Verdi')]}]);
   await advanceTime(DEBOUNCE_MS);
 
   expect(screen.getByLabelText(/^Via Roma/)).toBeOnTheScreen();
