@@ -112,8 +112,11 @@ export function buildMapStyle(colors: ThemeColors): StyleSpecification {
       buildLine('street', colors['map-road'], 7),
       buildLine('mainStreet', colors['map-road'], 11),
       buildLine('majorRoad', colors['map-road'], 14),
-      buildLabel(['alley'], colors, 17, alongLine),
-      buildLabel(['street'], colors, 15.5, {...alongLine, 'text-size': 10}),
+
+      buildLabel(['street', 'alley'], colors, 15.5, {
+        ...alongLine,
+        'text-size': 10,
+      }),
       buildLabel(['mainStreet', 'majorRoad', 'river'], colors, 13.5, alongLine),
       buildLabel(['park', 'square'], colors, 15, {'text-max-width': 7}),
       {
