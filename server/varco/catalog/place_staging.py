@@ -31,12 +31,12 @@ INHERIT_VALUES_SQL = ", ".join(
 CREATE_PARSED_PLACES_SQL = f"""
 CREATE TEMPORARY TABLE parsed_place (
     id uuid, provider_place_id text, name text, alternative_names text[], lat float, lng float,
+    town_name text, street_address text, outline polygon, category text, subcategory text,
+    phone text, website text, opening_hours text, level text, toilet_access text,
+    has_toilet_fee boolean, osm_wheelchair text, osm_toilets_wheelchair text, osm_date date,
     position point GENERATED ALWAYS AS (
         {MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)
     ) STORED,
-    website text, opening_hours text, level text, toilet_access text, has_toilet_fee boolean,
-    osm_wheelchair text, osm_toilets_wheelchair text, osm_date date,
-    position point GENERATED ALWAYS AS ({MERCATOR_SQL} * point({EQUATOR_LENGTH_M}, 0)) STORED,
     scale float GENERATED ALWAYS AS (1 / cos(radians(lat))) STORED
 ) ON COMMIT DROP
 """
