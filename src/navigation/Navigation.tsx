@@ -9,6 +9,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ComponentType, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useResumedSignIn} from '@/features/signIn/useResumedSignIn';
 import {COLORS, type ColorSchemeName} from '@/theme/tokens';
 import {useColorSchemeName} from '@/theme/useTheme';
 
@@ -41,7 +42,9 @@ export function Navigation({initialState}: {initialState?: InitialState}) {
   const [isReady, setIsReady] = useState(false);
   const colorScheme = useColorSchemeName();
   const isMotionReduced = useReducedMotion();
-  useExternalNavigation(isReady ? navigationRef : null);
+  const readyNavigation = isReady ? navigationRef : null;
+  useExternalNavigation(readyNavigation);
+  useResumedSignIn(readyNavigation);
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -53,8 +53,11 @@ export async function renderWithProviders(
   initializeStore?.(store);
   const queryClient = createQueryClient();
   // A finite gcTime leaves timers that keep Jest running.
-  queryClient.setQueryDefaults([], {gcTime: Infinity});
-  queryClient.setMutationDefaults([], {gcTime: Infinity});
+  const {queries, mutations} = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: {...queries, gcTime: Infinity},
+    mutations: {...mutations, gcTime: Infinity},
+  });
   await render(
     <AppProviders store={store} queryClient={queryClient}>
       {children}
