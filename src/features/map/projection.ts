@@ -1,5 +1,5 @@
 import {CLUSTER_RADIUS, MAX_ZOOM} from '@/adapters/map/types';
-import type {Bounds, Camera, Viewport} from '@/utils/geometry';
+import type {Bounds, Camera, Coordinate, Viewport} from '@/utils/geometry';
 
 export const STREET_ZOOM = 17;
 
@@ -34,6 +34,16 @@ function measureBounds({west, south, east, north}: Bounds): Size {
   };
 }
 
+export function buildPointBounds({lat, lng}: Coordinate): Bounds {
+  return {west: lng, south: lat, east: lng, north: lat};
+}
+
+/** Returns the length of the diagonal of `bounds` in dp. */
+export function measureDiagonal(bounds: Bounds, zoom: number): number {
+  const {width, height} = measureBounds(bounds);
+  return Math.hypot(width, height) * 2 ** zoom;
+}
+
 export function encloseBounds(boxes: Bounds[]): Bounds {
   return {
     west: Math.min(...boxes.map(box => box.west)),
@@ -61,11 +71,13 @@ export function computeClusterCamera(
   currentZoom: number,
   mapSize: Size,
 ): Camera | null {
-  const {width, height} = measureBounds(bounds);
-  const largestExtent = Math.hypot(width, height) * 2 ** MAX_ZOOM;
-  if (largestExtent <= CLUSTER_RADIUS || currentZoom >= MAX_ZOOM) {
+  if (
+    measureDiagonal(bounds, MAX_ZOOM) <= CLUSTER_RADIUS ||
+    currentZoom >= MAX_ZOOM
+  ) {
     return null;
   }
+  const {width, height} = measureBounds(bounds);
   const fitZoom = Math.log2(
     Math.min(
       Math.max(mapSize.width - FIT_MARGIN, FIT_MARGIN) / width,

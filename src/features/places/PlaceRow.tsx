@@ -22,7 +22,7 @@ interface PlaceRowProps {
   onPress: () => void;
   /** Replaces the suitability and badge tags. */
   tags?: TagProps[];
-  /** A separate 48 dp control at the top right. The score then moves under the name. */
+  /** A separate 48 dp control at the top right. */
   trailing?: ReactNode;
 }
 
@@ -56,23 +56,20 @@ export function PlaceRow({place, onPress, tags, trailing}: PlaceRowProps) {
         <View className="flex-1">
           <View
             className={clsx(
-              'gap-0.5',
+              'flex-row flex-wrap items-start justify-between gap-x-3 gap-y-0.5',
               trailing ? 'min-h-target pr-14' : 'pr-0',
             )}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text weight="semibold" numberOfLines={3} className="shrink">
+            <View className="shrink gap-0.5">
+              <Text weight="semibold" numberOfLines={3}>
                 {name}
               </Text>
-              {!trailing && <PlaceScore place={place} />}
-            </View>
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text size="label" color="text-secondary" className="shrink">
+              <Text size="label" color="text-secondary">
                 {caption}
               </Text>
-              {trailing && place.reviewCount > 0 && (
-                <PlaceScore place={place} />
-              )}
             </View>
+            {(!trailing || place.reviewCount > 0) && (
+              <PlaceScore place={place} />
+            )}
           </View>
           {shownTags.length > 0 && (
             <View className="mt-1.5 flex-row flex-wrap gap-1.5">
@@ -102,13 +99,13 @@ function PlaceScore({place}: {place: PlaceSummary}) {
   const {formatScore} = useFormatters();
   if (place.reviewCount === 0) {
     return (
-      <Text size="label" color="text-secondary">
+      <Text size="label" color="text-secondary" className="pt-0.5">
         {t('noReviews')}
       </Text>
     );
   }
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1 pt-0.5">
       <Star size={14} fill="full" />
       <Text size="label" weight="bold">
         {formatScore(place.avgScore)}

@@ -21,6 +21,11 @@ import {MAX_MARKER_COUNT} from './hooks/useMarkers';
 import {VIEWPORT_DEBOUNCE_MS} from './hooks/usePins';
 
 const OTHER_VIEWPORT = buildViewport({lat: 46, lng: 12}, 14);
+const CLUSTER = {
+  ...USER_COORDINATE,
+  placeCount: 1200,
+  bounds: {west: 11, south: 45, east: 11.0004, north: 45.0004},
+};
 
 function getMapProps() {
   return screen.getByTestId('map').props;
@@ -120,9 +125,29 @@ describe('camera', () => {
     expect(adapters.linking.openSettings).toHaveBeenCalled();
   });
 
+  it.each([
+    ['a step closer when the user’s area comes clustered', [CLUSTER], 18],
+    ['at street zoom when it comes as pins', [], 17],
+  ])('ends %s', async (_, clusters, expectedZoom) => {
+    servePlaces(buildPlaces([{}]), clusters);
+    const {adapters} = await renderScreen('Map');
+
+    await fireEvent(
+      screen.getByTestId('map'),
+      'viewportChange',
+      buildViewport(),
+    );
+    await advanceTime(VIEWPORT_DEBOUNCE_MS);
+    await advanceTime(1);
+
+    expect(getLastCamera(adapters)).toEqual({
+      center: USER_COORDINATE,
+      zoom: expectedZoom,
+    });
+  });
+
   it('zooms in on a cluster from the server', async () => {
-    const bounds = {west: 11, south: 45, east: 11.0004, north: 45.0004};
-    servePlaces([], [{...USER_COORDINATE, placeCount: 1200, bounds}]);
+    servePlaces([], [CLUSTER]);
     const {adapters} = await renderLoadedMap();
 
     await pressButton(/^1,200 places/);

@@ -4,6 +4,7 @@ import type {ScreenProps} from '@/navigation/types';
 
 import {useBanners} from './hooks/useBanners';
 import {useCamera} from './hooks/useCamera';
+import {useDenseAreaZoom} from './hooks/useDenseAreaZoom';
 import {useLocateUser} from './hooks/useLocateUser';
 import {useMapLayout} from './hooks/useMapLayout';
 import {usePanel} from './hooks/usePanel';
@@ -28,6 +29,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
     camera.moveCamera,
   );
   const pinsState = usePins(camera.isMoving);
+  useDenseAreaZoom(camera, pinsState);
   const locateUser = useLocateUser(camera.centerOnUser);
   const banners = useBanners(pinsState, {
     onLocate: locateUser,

@@ -12,6 +12,8 @@ export interface CameraControl {
   mapRef: RefObject<MapHandle | null>;
   initialCamera: Camera;
   isMoving: boolean;
+  /** True from centring on the user until any other move. */
+  isOnUser: boolean;
   moveCamera: (camera: Partial<Camera>) => void;
   zoomBy: (zoomStep: number) => void;
   /** Centres on the user now, or at the next fix when there is none. */
@@ -20,6 +22,9 @@ export interface CameraControl {
   onViewportChange: (viewport: Viewport) => void;
 }
 
+/** Any other move sets `free`, so that a late fix never takes the camera from the user. */
+type CameraMode = 'awaitingFix' | 'onUser' | 'free';
+
 export function useCamera(): CameraControl {
   const store = useStore();
   const fix = useAtomValue(freshFixAtom);
@@ -27,15 +32,14 @@ export function useCamera(): CameraControl {
   const mapRef = useRef<MapHandle>(null);
   const [initialCamera] = useState(() => store.get(cameraAtom));
   const [isMoving, setIsMoving] = useState(false);
-  // Any other move clears this, so that a late fix never takes the camera from the user.
-  const [isAwaitingFix, setIsAwaitingFix] = useState(true);
+  const [mode, setMode] = useState<CameraMode>('awaitingFix');
   const [request, setRequest] = useState<Partial<Camera> | null>(null);
   // Repeated taps on a zoom button add up, also before the camera stops.
   const targetZoomRef = useRef(initialCamera.zoom);
 
   const moveCamera = useCallback((camera: Partial<Camera>) => {
     targetZoomRef.current = camera.zoom ?? targetZoomRef.current;
-    setIsAwaitingFix(false);
+    setMode('free');
     setRequest(camera);
   }, []);
 
@@ -47,25 +51,28 @@ export function useCamera(): CameraControl {
   }, [request, isMotionReduced]);
 
   useEffect(() => {
-    if (isAwaitingFix && fix !== null) {
-      moveCamera({center: {lat: fix.lat, lng: fix.lng}, zoom: STREET_ZOOM});
+    if (mode === 'awaitingFix' && fix !== null) {
+      const zoom = Math.max(targetZoomRef.current, STREET_ZOOM);
+      moveCamera({center: {lat: fix.lat, lng: fix.lng}, zoom});
+      setMode('onUser');
     }
-  }, [isAwaitingFix, fix, moveCamera]);
+  }, [mode, fix, moveCamera]);
 
   return {
     mapRef,
     initialCamera,
     isMoving,
+    isOnUser: mode === 'onUser',
     moveCamera,
     zoomBy: zoomStep => {
       const zoom = targetZoomRef.current + zoomStep;
       moveCamera({zoom: Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM)});
     },
-    centerOnUser: () => setIsAwaitingFix(true),
+    centerOnUser: () => setMode('awaitingFix'),
     onMoveStart: ({isGesture}) => {
       setIsMoving(true);
       if (isGesture) {
-        setIsAwaitingFix(false);
+        setMode('free');
       }
     },
     onViewportChange: viewport => {

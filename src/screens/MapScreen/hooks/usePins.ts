@@ -19,12 +19,16 @@ export type PinsStatus = 'loading' | 'loaded' | 'failed' | 'offline';
 export interface PinsState {
   pins: ViewportPlaces;
   status: PinsStatus;
+  /** True when `pins` belong to the viewport on screen. */
+  isCurrent: boolean;
   retry: () => void;
 }
 
-/** Returns the viewport's bounds once the camera has been still for `VIEWPORT_DEBOUNCE_MS`. */
-function useSettledBounds(isCameraMoving: boolean): Bounds | null {
-  const bounds = useAtomValue(viewportAtom)?.bounds ?? null;
+/** Returns `bounds` once the camera has been still for `VIEWPORT_DEBOUNCE_MS`. */
+function useSettledBounds(
+  bounds: Bounds | null,
+  isCameraMoving: boolean,
+): Bounds | null {
   const [settledBounds, setSettledBounds] = useState(bounds);
   useEffect(() => {
     if (isCameraMoving) {
@@ -41,7 +45,8 @@ function useSettledBounds(isCameraMoving: boolean): Bounds | null {
 
 /** Loads the viewport's pins. Until they arrive, and when they cannot, the last ones stay. */
 export function usePins(isCameraMoving: boolean): PinsState {
-  const bounds = useSettledBounds(isCameraMoving);
+  const latestBounds = useAtomValue(viewportAtom)?.bounds ?? null;
+  const bounds = useSettledBounds(latestBounds, isCameraMoving);
   const filters = useAtomValue(filtersAtom);
   const isOnline = useIsOnline();
   const [lastPins, setLastPins] = useAtom(lastPinsAtom);
@@ -72,5 +77,10 @@ export function usePins(isCameraMoving: boolean): PinsState {
     return isError ? 'failed' : 'loaded';
   }
 
-  return {pins: data ?? filteredLastPins, status: getStatus(), retry: refetch};
+  return {
+    pins: data ?? filteredLastPins,
+    status: getStatus(),
+    isCurrent: data !== undefined && !isCameraMoving && bounds === latestBounds,
+    retry: refetch,
+  };
 }

@@ -52,7 +52,7 @@ export function MapControls({
       className="absolute inset-x-0 gap-1.5 px-4 pb-1.5"
       style={[styles.passThrough, {bottom: insets.bottom}]}>
       <View className="flex-row items-end gap-2" style={styles.passThrough}>
-        <View className="w-12 shrink-[100]" style={styles.passThrough} />
+        <View className="max-w-12 grow-[100]" style={styles.passThrough} />
         <View className="shrink grow items-center" style={styles.passThrough}>
           <TouchTarget
             ref={listButtonRef}

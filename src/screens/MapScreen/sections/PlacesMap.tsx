@@ -1,10 +1,13 @@
-import {useAtomValue, useStore} from 'jotai';
+import {useAtomValue} from 'jotai';
+import {useMemo} from 'react';
 
 import type {PlaceSummary} from '@/api/generated/model';
 import type {ViewportPlaces} from '@/api/placeLists';
 import {useAdapters} from '@/atoms/adapters';
 import {freshFixAtom} from '@/features/location/atoms';
+import {mergeOverlappingClusters} from '@/features/map/clusters';
 import {
+  buildPointBounds,
   computeClusterCamera,
   encloseBounds,
   extendViewportSouth,
@@ -38,19 +41,22 @@ function padBounds({west, south, east, north}: Bounds): Bounds {
 }
 
 export function PlacesMap({
-  pins,
+  pins: loadedPins,
   selectedPlace,
   camera,
   layout,
   panels,
 }: PlacesMapProps) {
   const {MapView} = useAdapters();
-  const store = useStore();
+  const {zoom} = useAtomValue(cameraAtom);
+  const pins = useMemo(
+    () => mergeOverlappingClusters(loadedPins, zoom),
+    [loadedPins, zoom],
+  );
   const fix = useAtomValue(freshFixAtom);
   const {markers, getClusterAppearance} = useMarkers(pins, selectedPlace);
 
   function openCluster(bounds: Bounds) {
-    const {zoom} = store.get(cameraAtom);
     const splitCamera = computeClusterCamera(bounds, zoom, layout.visibleSize);
     if (splitCamera === null) {
       panels.openList('places', padBounds(bounds));
@@ -73,7 +79,7 @@ export function PlacesMap({
   function openMergedPins(markerIds: string[]) {
     const points = pins.places
       .filter(({id}) => markerIds.includes(id))
-      .map(({lat, lng}) => ({west: lng, south: lat, east: lng, north: lat}));
+      .map(buildPointBounds);
     // A response can replace the pins between the tap and this call.
     if (points.length > 0) {
       openCluster(encloseBounds(points));
