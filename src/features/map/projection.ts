@@ -2,6 +2,7 @@ import {CLUSTER_RADIUS, MAX_ZOOM} from '@/adapters/map/types';
 import type {Bounds, Camera, Coordinate, Viewport} from '@/utils/geometry';
 
 export const STREET_ZOOM = 17;
+export const DENSE_AREA_ZOOM = 18;
 
 /** Width of the world in dp at zoom 0. */
 const WORLD_SIZE = 256;

@@ -4,7 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {MAX_ZOOM, MIN_ZOOM, type MapHandle} from '@/adapters/map/types';
 import {freshFixAtom} from '@/features/location/atoms';
-import {STREET_ZOOM} from '@/features/map/projection';
+import {DENSE_AREA_ZOOM, STREET_ZOOM} from '@/features/map/projection';
 import {cameraAtom, viewportAtom} from '@/features/map/viewport';
 import type {Camera, Viewport} from '@/utils/geometry';
 
@@ -52,7 +52,10 @@ export function useCamera(): CameraControl {
 
   useEffect(() => {
     if (mode === 'awaitingFix' && fix !== null) {
-      const zoom = Math.max(targetZoomRef.current, STREET_ZOOM);
+      const zoom =
+        targetZoomRef.current >= DENSE_AREA_ZOOM
+          ? DENSE_AREA_ZOOM
+          : STREET_ZOOM;
       moveCamera({center: {lat: fix.lat, lng: fix.lng}, zoom});
       setMode('onUser');
     }

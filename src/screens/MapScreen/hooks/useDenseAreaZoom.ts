@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useEffect} from 'react';
 
 import {freshFixAtom} from '@/features/location/atoms';
-import {STREET_ZOOM} from '@/features/map/projection';
+import {DENSE_AREA_ZOOM, STREET_ZOOM} from '@/features/map/projection';
 import {cameraAtom} from '@/features/map/viewport';
 
 import type {CameraControl} from './useCamera';
@@ -19,7 +19,7 @@ export function useDenseAreaZoom(
   const isDense = isStreetZoom && isCurrent && pins.clusters.length > 0;
   useEffect(() => {
     if (isOnUser && isDense && fix !== null) {
-      moveCamera({center: {lat: fix.lat, lng: fix.lng}, zoom: STREET_ZOOM + 1});
+      moveCamera({center: {lat: fix.lat, lng: fix.lng}, zoom: DENSE_AREA_ZOOM});
     }
   }, [isOnUser, isDense, fix, moveCamera]);
 }

@@ -31,7 +31,7 @@ function useSettledBounds(
 ): Bounds | null {
   const [settledBounds, setSettledBounds] = useState(bounds);
   useEffect(() => {
-    if (isCameraMoving) {
+    if (isCameraMoving || bounds === settledBounds) {
       return;
     }
     const timer = setTimeout(
@@ -39,7 +39,7 @@ function useSettledBounds(
       VIEWPORT_DEBOUNCE_MS,
     );
     return () => clearTimeout(timer);
-  }, [bounds, isCameraMoving]);
+  }, [bounds, settledBounds, isCameraMoving]);
   return settledBounds;
 }
 
