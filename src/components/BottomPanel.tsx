@@ -10,6 +10,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
@@ -69,7 +70,7 @@ export function BottomPanel({
 }: BottomPanelProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const headerRef = useRef<ViewInstance>(null);
-  const hasOpenedRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
   const [parentHeight, onParentLayout] = useMeasuredHeight();
   const [headerHeight, onHeaderLayout] = useMeasuredHeight();
   const [contentHeight, onContentLayout] = useMeasuredHeight();
@@ -102,11 +103,18 @@ export function BottomPanel({
     }
   }, [onHeightChange, isMeasured, peekHeight]);
 
+  useEffect(() => {
+    if (!hasOpened) {
+      return;
+    }
+    // The sheet reports its index one frame before it is drawn there.
+    const frameId = requestAnimationFrame(() => moveFocus(headerRef.current));
+    return () => cancelAnimationFrame(frameId);
+  }, [hasOpened]);
+
   const handleIndexChange = (index: number) => {
-    // Focusing a view that is still below the screen would scroll its ancestors.
-    if (!hasOpenedRef.current) {
-      hasOpenedRef.current = true;
-      moveFocus(headerRef.current);
+    if (!hasOpened) {
+      setHasOpened(true);
     } else if (index >= 0) {
       peek?.onExpandedChange(index === 1);
     }

@@ -8,7 +8,7 @@ import type {FeatureStatus} from '@/features/reviews/FeatureTag';
 
 const FEATURES = Object.values(Feature);
 
-const CHIP_ORDER: FeatureStatus[] = ['yes', 'doubtfulYes', 'no', 'unverified'];
+const CHIP_ORDER: FeatureStatus[] = ['doubtfulYes', 'yes', 'no', 'unverified'];
 
 /** The chip follows visible reviews alone, but a contradicted "yes" is never drawn as a plain one. */
 export function getFeatureStatus({

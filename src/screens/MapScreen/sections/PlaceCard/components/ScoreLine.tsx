@@ -1,3 +1,4 @@
+import {useAtomValue} from 'jotai';
 import Award from 'lucide-react-native/icons/award';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import {useState} from 'react';
@@ -6,10 +7,12 @@ import {View} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated/model';
 import {Notice} from '@/components/Notice';
+import {Star} from '@/components/Star';
 import {StarRating} from '@/components/StarRating';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {TouchTarget} from '@/components/TouchTarget';
+import {needsProfileAtom} from '@/features/suitability/needsProfile';
 import {useFormatters} from '@/hooks/useFormatters';
 
 import {BadgeSheet} from '../modals/BadgeSheet';
@@ -22,8 +25,20 @@ interface ScoreLineProps {
 export function ScoreLine({summary, badgeSince}: ScoreLineProps) {
   const {t} = useTranslation(['card', 'place']);
   const {formatScore} = useFormatters();
+  const hasNeedsProfile = useAtomValue(needsProfileAtom) !== null;
   const [isBadgeSheetOpen, setIsBadgeSheetOpen] = useState(false);
   const {avgScore, reviewCount, hasBadge} = summary;
+  // With a profile, the suitability panel below is the card's one prominent panel.
+  if (reviewCount === 0 && hasNeedsProfile) {
+    return (
+      <View className="flex-row items-center gap-1.5">
+        <Star size={17} fill="empty" />
+        <Text size="label" weight="semibold" className="shrink">
+          {t('place:noReviews')}
+        </Text>
+      </View>
+    );
+  }
   if (reviewCount === 0) {
     return (
       <Notice
