@@ -68,7 +68,9 @@ def create_dev_app(database_url: URL, catalog_source: Path | None) -> Flask:
 @click.command()
 @click.option("--port", envvar="API_PORT", default=8000)
 @click.option("--catalog-source", envvar="CATALOG_SOURCE", type=click.Path(path_type=Path))
-@click.option("--e2e", "is_e2e", envvar="E2E", is_flag=True, help="Use a new database, named NAME_e2e.")
+@click.option(
+    "--e2e", "is_e2e", envvar="E2E", is_flag=True, help="Use a new database, named NAME_e2e."
+)
 def run_server(port: int, catalog_source: Path | None, is_e2e: bool) -> None:
     database_url = get_database_url("_e2e" if is_e2e else "")
     prepare_database(database_url, should_recreate=is_e2e)

@@ -52,6 +52,10 @@ export const fakeLinking: Linking = {
 export const fakeShareSheet: ShareSheet = {
   shareText: async content => {
     deviceLog.shares.push(content);
-    showBanner({source: 'Share', title: content.title, body: content.message});
+    showBanner({
+      source: 'Share',
+      title: 'Shared this text',
+      body: content.message,
+    });
   },
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {type DevEnvironment, postDevApi} from '../devApi';
+import {getSettings, updateSettings} from '../device/state';
 import {
   STORAGE_KEYS,
   type Session,
@@ -36,6 +37,9 @@ export function AccountPanel({testLogins, restartApp}: AccountPanelProps) {
     const token = localStorage.getItem(STORAGE_KEYS.token);
     setIsSignInNeeded(token === null);
     if (token) {
+      if (getSettings().pushPermission === 'undetermined') {
+        updateSettings({pushPermission: 'granted'});
+      }
       await postDevApi('/notifications', {type}, token);
     }
   }

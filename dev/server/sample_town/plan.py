@@ -3,6 +3,7 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
+from typing import cast
 
 from shapely import LineString, Point, Polygon
 
@@ -47,7 +48,7 @@ def smooth_line(*points: Coordinates) -> LineString:
 
 
 def smooth_polygon(*points: Coordinates) -> Polygon:
-    return Polygon(Polygon(points).buffer(-60).buffer(60))
+    return cast(Polygon, Polygon(points).buffer(-60).buffer(60))
 
 
 def build_street(name: str, highway: str, *points: Coordinates) -> Street:
@@ -61,7 +62,7 @@ RIVER = smooth_line(
     (190, -150), (470, -190), (760, -60), (1300, 240), (2400, 100), (4200, 900), (7000, -1500),
     (10300, -4300),
 )
-RIVER_AREA = Polygon(RIVER.buffer(17))
+RIVER_AREA = cast(Polygon, RIVER.buffer(17))
 LAKE_NAME = "Lago Sereno"
 LAKE = smooth_polygon((10000, -4350), (10500, -3900), (11500, -3950), (11900, -4500), (11200, -4750), (10400, -4700))
 RAILWAY = smooth_line((-4200, -2100), (-1500, -1080), (-300, -760), (600, -620), (1700, -640), (5000, -1800))

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import product
 from random import Random
+from typing import cast
 
 import shapely
 from shapely import LineString, Point, Polygon
@@ -57,7 +58,7 @@ def build_cut(polygon: Polygon, irregularity: float, random: Random) -> LineStri
                 centroid.y + along * sin + across * size * cos,
             )
         )
-    return LineString(smooth_line(*points).simplify(0.4))
+    return cast(LineString, smooth_line(*points).simplify(0.4))
 
 
 def subdivide_district(
@@ -117,7 +118,7 @@ def build_embankments(settlement: Settlement, river_corridor: Polygon) -> list[S
 
 
 def build_street_layout(settlement: Settlement, random: Random) -> StreetLayout:
-    river_corridor = Polygon(RIVER_AREA.buffer(16))
+    river_corridor = cast(Polygon, RIVER_AREA.buffer(16))
     land = settlement.boundary - river_corridor - RAILWAY.buffer(16)
     main_street_area = shapely.union_all(
         [street.line.buffer(0.5) for street in settlement.main_streets]
