@@ -1,6 +1,6 @@
 """Streams the tagged objects of an OpenStreetMap file, each with a geometry."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import date
 from itertools import islice
 from pathlib import Path
@@ -186,7 +186,7 @@ def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
     return dict(islice(osm_object.tags, len(osm_object.tags)))
 
 
-def _assemble_relation(relation: Relation, parts: list[shapely.Geometry]) -> OsmObject:
+def _assemble_relation(relation: Relation, parts: Sequence[shapely.Geometry]) -> OsmObject:
     # The union splits lines where they cross, which `build_area` requires.
     linework = shapely.union_all(parts)
     area = shapely.build_area(linework) or None

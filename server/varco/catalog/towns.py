@@ -128,8 +128,8 @@ class TownLocator:
     def _estimate_town_of_cell(self, cell: Cell) -> Town | None:
         counts: Counter[Town] = Counter(self._address_counts.get(cell))
         if not counts:
-            for neighbour in product(*(range(index - 1, index + 2) for index in cell)):
-                counts.update(self._address_counts.get(neighbour))
+            for row, column in product((-1, 0, 1), repeat=2):
+                counts.update(self._address_counts.get((cell[0] + row, cell[1] + column)))
         if counts:
             return counts.most_common(1)[0][0]
         return self._find_nearest_settlement(*_get_cell_centre(cell))

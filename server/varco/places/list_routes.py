@@ -19,7 +19,7 @@ blueprint = Blueprint("placeLists", __name__)
 
 @blueprint.get("/places")
 @allow_anonymous
-@blueprint.arguments(ViewportQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(ViewportQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ViewportSchema)
 def list_places(bbox: Bounds, **filter_values: Any) -> Viewport:
     """List the pins and clusters of a viewport, at most 100 in all."""
@@ -28,7 +28,7 @@ def list_places(bbox: Bounds, **filter_values: Any) -> Viewport:
 
 @blueprint.get("/places/nearby")
 @allow_anonymous
-@blueprint.arguments(NearbyQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, NearbyPlacesSchema)
 def list_nearby_places(
     proximity: Coordinates,

@@ -1,5 +1,6 @@
 """The pins and clusters of a map viewport."""
 
+import math
 from typing import Any, NamedTuple
 
 from orjson import Fragment
@@ -119,11 +120,14 @@ def build_viewport_query(
 
 def _choose_level(rectangles: list[Rectangle]) -> int:
     """Return the finest level at which at most MAX_ITEM_COUNT cells cover `rectangles`."""
-    for level in range(MIN_LEVEL, MAX_GRID_LEVEL):
-        cell_xs, cell_ys = _list_cells(rectangles, level + 1)
-        if len(cell_xs) * len(cell_ys) > MAX_ITEM_COUNT:
+    width = sum(item.max_x - item.min_x for item in rectangles)
+    longest_side = max(width, rectangles[0].max_y - rectangles[0].min_y, 2**-MAX_GRID_LEVEL)
+    finest_level = min(int(math.log2(MAX_ITEM_COUNT / longest_side)), MAX_GRID_LEVEL)
+    for level in range(finest_level, MIN_LEVEL, -1):
+        cell_xs, cell_ys = _list_cells(rectangles, level)
+        if len(cell_xs) * len(cell_ys) <= MAX_ITEM_COUNT:
             return level
-    return MAX_GRID_LEVEL
+    return MIN_LEVEL
 
 
 def _list_cells(rectangles: list[Rectangle], level: int) -> tuple[list[int], list[int]]:
