@@ -55,6 +55,8 @@ NODES = [
     build_node(ALTAVILLA, 9, amenity="post_office", name="Recapito Uno"),
     build_node(ALTAVILLA, 10, amenity="restaurant", name="Da Gino"),
     build_node(ALTAVILLA, 11, amenity="bar", name="Rosa"),
+    build_node(ALTAVILLA, -40, place="village", name="Pianello"),
+    build_address(ALTAVILLA, -41, "Via Roma", "10", addr_city="Pianello"),
     build_node(PORTOSECCO, 0, place="city", name="Portosecco"),
     build_address(PORTOSECCO, 1, "Via Roma", "10"),
     build_node(PORTOSECCO, 2, amenity="pharmacy", name="Del Porto"),

@@ -112,6 +112,12 @@ def test_town_in_a_street_name_is_not_a_named_town(search):
     assert search("via portosecco 5")[0]["name"] == "Via Portosecco 5"
 
 
+def test_named_town_excludes_its_neighbours(search):
+    assert [row["secondaryText"] for row in search("via roma 10 altavilla")] == [
+        "Altavilla - Hochdorf"
+    ]
+
+
 def test_distant_city_outranks_the_street_named_after_it(search):
     assert [row["name"] for row in search("portosecco")] == ["Portosecco", "Via Portosecco"]
 

@@ -1,4 +1,8 @@
+from sqlalchemy import delete
+
 from tests.search.regions import ALTAVILLA, build_address, build_node, import_nodes
+from varco.extensions import db
+from varco.search.models import SearchEntry
 
 TOWN = build_node(ALTAVILLA, 0, place="town", name="Altavilla")
 CAFE = build_node(ALTAVILLA, 1, amenity="cafe", name="Caffè Aurora")
@@ -42,6 +46,16 @@ def test_overlapping_regions_give_no_duplicates(client, tmp_path):
     assert sorted(list_names(client, "aurora")) == ["Caffè Aurora", "Via Aurora"]
 
 
+def test_reindex_command_rebuilds_the_index_from_the_catalog(app, client, tmp_path):
+    import_nodes(tmp_path, [TOWN, CAFE, ADDRESS])
+    db.session.execute(delete(SearchEntry))
+    db.session.commit()
+
+    app.test_cli_runner().invoke(args=["search", "reindex"], catch_exceptions=False)
+
+    assert sorted(list_names(client, "aurora")) == ["Caffè Aurora", "Via Aurora"]
+
+
 def test_exact_name_is_not_crowded_out_by_nearer_longer_names(client, tmp_path):
     nearer = [
         build_node(ALTAVILLA, index, shop="gift", name=f"Luna Piena {index}")
@@ -52,6 +66,17 @@ def test_exact_name_is_not_crowded_out_by_nearer_longer_names(client, tmp_path):
     import_nodes(tmp_path, [TOWN, *nearer, exact])
 
     assert "Luna" in list_names(client, "luna")
+
+
+def test_name_without_its_town_is_not_crowded_out(client, tmp_path):
+    nearer = [
+        build_node(ALTAVILLA, 1, shop="gift", name=f"Ricordi Duomo {index}") for index in range(30)
+    ]
+    cathedral = build_node(ALTAVILLA, 3, amenity="place_of_worship", name="Duomo di Altavilla")
+
+    import_nodes(tmp_path, [TOWN, *nearer, cathedral])
+
+    assert list_names(client, "duomo")[0] == "Duomo di Altavilla"
 
 
 def test_nearest_of_many_matches_come_first(client, tmp_path):

@@ -11,14 +11,15 @@ from varco.catalog.bulk import BATCH_SIZE, copy_rows, format_array, iterate_batc
 from varco.catalog.models import (
     CatalogNamedObject,
     CatalogPlace,
+    CatalogRegion,
     CatalogStreet,
     CatalogTown,
 )
 from varco.extensions import db
 from varco.search import keys
-from varco.search.lexicon import list_aliases
-from varco.search.models import EntryType, SearchEntry
-from varco.search.normalization import derive_name_variants, split_words
+from varco.search.lexicon import STOP_WORDS, list_aliases
+from varco.search.models import EntryType, SearchEntry, SearchWord
+from varco.search.normalization import derive_name_variants, split_town_name, split_words
 from varco.search.towns import get_town_size
 
 INSERT_WORDS = text("""
@@ -43,6 +44,17 @@ class EntryRow(NamedTuple):
     subcategory: str | None = None
     town_kind: str | None = None
     address: str | None = None
+
+
+def rebuild_index() -> None:
+    """Replace every entry and word. An import reindexes only the places that changed."""
+    # Imports take the same lock.
+    db.session.execute(text("LOCK TABLE catalog_region IN EXCLUSIVE MODE"))
+    db.session.execute(delete(SearchEntry))
+    db.session.execute(delete(SearchWord))
+    for region_id in db.session.scalars(select(CatalogRegion.id)).all():
+        index_region_addresses(region_id)
+    index_places(select(CatalogPlace.id))
 
 
 def index_region_addresses(region_id: int) -> None:
@@ -146,18 +158,30 @@ def _build_row(
 ) -> EntryRow:
     """Return the row of the catalog's `source`, and add the words of its names to `vocabulary`."""
     _, name, alternative_names, town_name, lat, lng, *_ = source
-    words, name_variants, name_keys = _analyze_names(name or "", *alternative_names)
+    words, name_variants, name_keys = _analyze_names(
+        split_town_name(town_name if entry_type is EntryType.PLACE else None),
+        name or "",
+        *alternative_names,
+    )
     vocabulary.update(words)
     all_keys = f"{name_keys} {extra_keys} {keys.format_cell_keys(lat, lng)}"
     return EntryRow(entry_type, name, town_name, lat, lng, name_variants, all_keys, **columns)
 
 
 @lru_cache(maxsize=50_000)
-def _analyze_names(*names: str) -> tuple[tuple[str, ...], str, str]:
+def _analyze_names(town_words: frozenset[str], *names: str) -> tuple[tuple[str, ...], str, str]:
     """Return the words of `names`, the array of their variants, and their keys."""
     variants = derive_name_variants(names)
     words = tuple(dict.fromkeys(" ".join(variants).split()))
-    name_keys = [keys.format_name_key(variant.split()) for variant in variants]
+    # "Duomo di Milano", in Milano, also has the whole name "duomo".
+    short_name = [
+        word
+        for variant in variants[:1]
+        for word in variant.split()
+        if word not in STOP_WORDS and word not in town_words
+    ]
+    whole_names = {"".join(short_name), *(variant.replace(" ", "") for variant in variants)}
+    name_keys = map(keys.format_name_key, whole_names)
     return words, format_array(variants), " ".join([*name_keys, *map(keys.format_word_keys, words)])
 
 

@@ -115,6 +115,8 @@ def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretat
         return
     before = tuple(term for term in base.name_terms if term.position < town.terms[0].position)
     after = tuple(term for term in base.name_terms if term.position > town.terms[-1].position)
+    if is_generic(before) and before[-1].is_street_type:
+        return
     located = replace(base, town=town, cost=base.cost + town.cost + costs.NAMED_TOWN)
     # "in", "a", "di" before the town belong to neither it nor the name.
     name_terms = _strip_optional_tail(before) + after
@@ -130,7 +132,9 @@ def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretat
 def _extract_street(base: Interpretation) -> Iterator[Interpretation]:
     """Read "farmacia via roma" as a place on a street."""
     for index, term in enumerate(base.name_terms[:-1]):
-        if term.is_street_type and not is_generic(base.name_terms[:index] or (term,)):
+        if term.is_street_type and not all(
+            other.is_generic or other.is_number for other in base.name_terms[:index]
+        ):
             yield _split_street(base, index)
             return
 

@@ -29,8 +29,8 @@ def format_prefix_key(prefix: str) -> str:
     return f"{prefix[:MAX_PREFIX_LENGTH]}~"
 
 
-def format_name_key(words: Iterable[str]) -> str:
-    return "=" + "".join(words)[:MAX_WORD_LENGTH]
+def format_name_key(joined_words: str) -> str:
+    return "=" + joined_words[:MAX_WORD_LENGTH]
 
 
 def format_town_key(joined_words: str, *, is_prefix: bool) -> str:
@@ -78,10 +78,8 @@ def _format_containing_cells(lat: float, lng: float) -> str:
     )
 
 
-def list_surrounding_cell_keys(origin: Coordinates) -> list[list[str]]:
-    """Return the 2 x 2 cells nearest to `origin` at each level; each block contains the last."""
-    blocks = []
-    for level, resolution in enumerate(CELL_RESOLUTIONS):
-        row, column = round(origin.lat * resolution), round(origin.lng * resolution)
-        blocks.append([f"{level}_{y}_{x}" for y in (row - 1, row) for x in (column - 1, column)])
-    return blocks
+def list_surrounding_cell_keys(origin: Coordinates, level: int, side_length: int) -> list[str]:
+    """Return the square of `side_length` x `side_length` cells that is best centred on `origin`."""
+    row, column = (round(degrees * CELL_RESOLUTIONS[level] - side_length / 2) for degrees in origin)
+    offsets = range(side_length)
+    return [f"{level}_{row + north}_{column + east}" for north in offsets for east in offsets]

@@ -1,13 +1,11 @@
 """Compares the name words of a query with the names of one entry."""
 
-from functools import lru_cache
-
 from varco.search import costs
 from varco.search.entries import Entry
 from varco.search.interpretations import Interpretation
 from varco.search.lexicon import is_optional_word, is_street_type
 from varco.search.models import EntryType
-from varco.search.normalization import split_words
+from varco.search.normalization import split_town_name
 from varco.search.terms import Term
 
 
@@ -78,7 +76,7 @@ def _is_essential_word(entry: Entry, word: str) -> bool:
     """In "Duomo di Milano", a place in Milano, only the first word is essential."""
     if is_optional_word(word) or is_street_type(word):
         return False
-    return entry.entry_type != EntryType.PLACE or word not in _split_town_name(entry.town_name)
+    return entry.entry_type != EntryType.PLACE or word not in split_town_name(entry.town_name)
 
 
 def _compute_omission_cost(entry: Entry, words: list[str], index: int) -> float:
@@ -91,8 +89,3 @@ def _compute_omission_cost(entry: Entry, words: list[str], index: int) -> float:
     # People drop "Giuseppe" from "Via Giuseppe Verdi", and rarely "Verdi".
     is_surname = all(map(is_street_type, words[index + 1 :]))
     return costs.OMITTED_SURNAME if is_surname else costs.OMITTED_GIVEN_NAME
-
-
-@lru_cache(maxsize=10_000)
-def _split_town_name(town_name: str | None) -> frozenset[str]:
-    return frozenset(split_words(town_name or ""))

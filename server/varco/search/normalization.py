@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from functools import cache
+from functools import cache, lru_cache
 
 from varco.search.lexicon import ABBREVIATIONS, COMPOUND_STREET_TYPES
 
@@ -25,7 +25,7 @@ OPTIONAL_MARK = re.compile(
 UNSPACED_SCRIPTS = "\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff"
 # `\w` excludes the vowel signs of Indic scripts.
 LETTER = rf"(?:[^\W\d_{UNSPACED_SCRIPTS}]|[\u0900-\u0963\u0971-\u0dff])"
-NUMBER = rf"\d+(?:{LETTER}{{1,3}}\d*(?!{LETTER}))?"
+NUMBER = rf"\d+(?:{LETTER}{{1,3}}\d+)*(?:{LETTER}{{1,3}}(?!{LETTER}))?"
 # "/5", "/bis", "-16" or "-a". Four digits after a hyphen are a postcode.
 NUMBER_SUFFIX = (
     rf"\s*/\s*(?:{NUMBER}|{LETTER}{{1,6}}\d*(?!{LETTER}))|\s*-\s*(?!\d{{4}}){NUMBER}|-{LETTER}\b"
@@ -53,6 +53,11 @@ def split_words(text: str) -> list[str]:
     if "." in folded:
         folded = CONTRACTION.sub(_join_contraction, folded)
     return _find_words(COMPOUND_STREET.sub(_separate_street_type, folded))
+
+
+@lru_cache(maxsize=10_000)
+def split_town_name(town_name: str | None) -> frozenset[str]:
+    return frozenset(split_words(town_name or ""))
 
 
 def derive_name_variants(names: Iterable[str]) -> list[str]:

@@ -68,11 +68,9 @@ def select_best_matches(matches: list[Match]) -> list[Match]:
     """Return the first of the sorted `matches`, without duplicates and much weaker matches."""
     selected: list[Match] = []
     for match in matches:
-        is_weak = (
-            match.text_cost > matches[0].text_cost + costs.TEXT_COST_MARGIN
-            or match.total_cost > matches[0].total_cost + costs.TOTAL_COST_MARGIN
-        )
-        if not is_weak and not any(_is_duplicate(match, other) for other in selected):
+        if not _is_much_weaker(match, matches[0]) and not any(
+            _is_duplicate(match, other) for other in selected
+        ):
             selected.append(match)
         if len(selected) == MAX_SUGGESTION_COUNT:
             break
@@ -143,6 +141,18 @@ def _resolve_house_numbers(matches: list[Match], proximity: Coordinates | None) 
     return sort_matches(resolved)
 
 
+def _is_much_weaker(match: Match, best: Match) -> bool:
+    town = match.interpretation.town
+    is_beside_named_town = (
+        town and town is best.interpretation.town and match.entry.town_name != best.entry.town_name
+    )
+    return (
+        bool(is_beside_named_town)
+        or match.text_cost > best.text_cost + costs.TEXT_COST_MARGIN
+        or match.total_cost > best.total_cost + costs.TOTAL_COST_MARGIN
+    )
+
+
 def _is_duplicate(match: Match, earlier: Match) -> bool:
     """Overlapping regions repeat rows, and stops and squares repeat the name of their street."""
     entry, earlier_entry = match.entry, earlier.entry
@@ -154,7 +164,10 @@ def _is_duplicate(match: Match, earlier: Match) -> bool:
     if entry.entry_type == EntryType.PLACE:
         is_same_kind = entry.subcategory == earlier_entry.subcategory
         is_same_name = entry.name_variants[:1] == earlier_entry.name_variants[:1]
-        return is_same_kind and is_same_name and distance_m < PLACE_DUPLICATE_RADIUS_M
+        # A station that is mapped once per line would give rows that read the same.
+        is_same_row = entry.name is not None and entry.address == earlier_entry.address
+        radius_m = ADDRESS_DUPLICATE_RADIUS_M if is_same_row else PLACE_DUPLICATE_RADIUS_M
+        return is_same_kind and is_same_name and distance_m < radius_m
     if set(entry.name_variants).isdisjoint(earlier_entry.name_variants):
         return False
     if earlier_entry.entry_type == EntryType.PLACE:

@@ -1,6 +1,6 @@
 """Fetches the candidate entries for each interpretation, nearest first."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
 from varco.coordinates import Coordinates
@@ -8,13 +8,18 @@ from varco.search import keys
 from varco.search.entries import WHOLE_WORLD, Entry, Lookup, select_entries
 from varco.search.interpretations import Interpretation
 from varco.search.models import EntryType
-from varco.search.terms import Term, is_generic
+from varco.search.terms import Term, is_generic, list_joined_spellings
 from varco.search.tsquery import match_all, match_any, match_any_key, match_key_prefix
 
-WHOLE_NAME_ROW_LIMIT = 4
+WHOLE_NAME_ROW_LIMIT = 5
 WORD_ROW_LIMIT = 12
-# The cells of the first three levels reach at least 10 km from a town's centre.
-TOWN_LEVEL_COUNT = 3
+# The (level, side length) of each square of cells, from the smallest; each contains the last.
+PROXIMITY_SQUARES = ((0, 2), (1, 2), (2, 2), (3, 2))
+# The last reaches about 20 km from the town's centre, which covers a large municipality.
+TOWN_SQUARES = ((0, 2), (1, 2), (2, 3))
+MIN_STREET_PREFIX_LENGTH = 3
+# The index is asked for the longest words only; ranking checks the others.
+MAX_CLAUSE_COUNT = 5
 
 
 class Request(NamedTuple):
@@ -56,11 +61,9 @@ def _list_strict_requests(
     """Ask for the better matches that near, loose `entries` may have crowded out of the limit."""
     if not interpretation.name_terms or len(entries) < WORD_ROW_LIMIT:
         return
-    variants = [variant for entry in entries for variant in entry.name_variants]
-    if " ".join(term.text for term in interpretation.name_terms) in variants:
-        return
     yield Request(interpretation, _match_whole_name(interpretation), WHOLE_NAME_ROW_LIMIT)
     required = _list_required_terms(interpretation)
+    variants = [variant for entry in entries for variant in entry.name_variants]
     if not any(
         all(term.word_costs.keys() & variant.split() for term in required) for variant in variants
     ):
@@ -72,10 +75,18 @@ def _list_strict_requests(
 def _build_lookup(request: Request, proximity: Coordinates | None) -> Lookup:
     interpretation, name_clause, row_limit = request
     origin = choose_origin(interpretation, proximity)
-    blocks = list(map(match_any_key, keys.list_surrounding_cell_keys(origin))) if origin else []
-    areas = blocks[:TOWN_LEVEL_COUNT] if interpretation.town else [*blocks, WHOLE_WORLD]
-    clauses = [name_clause, *_list_filters(interpretation)]
-    return Lookup(match_all(clauses), origin, row_limit, areas)
+    tsquery = match_all([name_clause, *_list_filters(interpretation)])
+    if origin is None:
+        return Lookup(tsquery, origin, row_limit)
+    if interpretation.town:
+        return Lookup(tsquery, origin, row_limit, _list_areas(origin, TOWN_SQUARES))
+    return Lookup(
+        tsquery, origin, row_limit, [*_list_areas(origin, PROXIMITY_SQUARES), WHOLE_WORLD]
+    )
+
+
+def _list_areas(origin: Coordinates, squares: Iterable[tuple[int, int]]) -> list[str]:
+    return [match_any_key(keys.list_surrounding_cell_keys(origin, *square)) for square in squares]
 
 
 def _match_loosely(interpretation: Interpretation) -> str:
@@ -93,15 +104,20 @@ def _match_loosely(interpretation: Interpretation) -> str:
 
 
 def _match_whole_name(interpretation: Interpretation) -> str:
-    return match_any_key([keys.format_name_key(term.text for term in interpretation.name_terms)])
+    return match_any_key(
+        map(keys.format_name_key, list_joined_spellings(interpretation.name_terms))
+    )
 
 
 def _list_required_terms(interpretation: Interpretation) -> list[Term]:
     terms = interpretation.name_terms
-    return [term for term in terms if not term.is_optional] or list(terms)
+    required = [term for term in terms if not term.is_optional] or terms
+    return sorted(required, key=lambda term: -len(term.text))[:MAX_CLAUSE_COUNT]
 
 
 def _match_prefix(term: Term) -> str:
+    if term.is_optional and not term.is_last:
+        return match_any_key(term.word_costs)
     return match_any_key(
         term.word_costs.keys()
         | term.prefix_costs.keys()
@@ -116,8 +132,12 @@ def _list_filters(interpretation: Interpretation) -> list[str]:
     if interpretation.subcategories:
         filters.append(match_any_key(map(keys.format_type_key, interpretation.subcategories)))
     street_terms = interpretation.street_terms
-    for term in [term for term in street_terms if not term.is_generic] or street_terms:
-        if term.is_last and len(term.word_costs) == 1:
+    for term in [term for term in street_terms if not term.is_generic] or street_terms[:1]:
+        if (
+            term.is_last
+            and len(term.word_costs) == 1
+            and len(term.text) >= MIN_STREET_PREFIX_LENGTH
+        ):
             filters.append(match_key_prefix(keys.format_street_key(term.text)))
         else:
             filters.append(match_any_key(map(keys.format_street_key, term.word_costs)))

@@ -8,7 +8,6 @@ from enum import StrEnum
 from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Category, Subcategory
 from varco.coordinates import Coordinates
 from varco.search import costs
-from varco.search.entries import configure_planner
 from varco.search.interpretations import (
     Interpretation,
     list_interpretations,
@@ -20,6 +19,9 @@ from varco.search.retrieval import fetch_candidates
 from varco.search.spelling import correct_terms
 from varco.search.terms import Term, parse_terms
 from varco.search.towns import find_towns
+
+# The looser passes multiply lookups by the number of words, so a longer query gets only the first.
+MAX_LOOSE_TERM_COUNT = 10
 
 
 class SuggestionType(StrEnum):
@@ -44,18 +46,22 @@ def find_suggestions(query: str, proximity: Coordinates | None) -> list[Suggesti
     terms = parse_terms(query)
     if not terms:
         return []
-    configure_planner()
+    is_short = sum(not term.is_optional for term in terms) <= MAX_LOOSE_TERM_COUNT
     interpretations, matches = _search_terms(terms, proximity)
-    if not matches or matches[0].total_cost > costs.GOOD_MATCH:
+    if is_short and not _has_good_match(matches):
         interpretations, corrected_matches = _search_terms(correct_terms(terms), proximity)
         matches = sort_matches(matches + corrected_matches)
-    if not matches or matches[0].total_cost > costs.GOOD_MATCH:
+    if is_short and not _has_good_match(matches):
         matches = sort_matches(
             matches + _find_matches(list_street_relaxations(interpretations), proximity)
         )
-    if not matches:
+    if is_short and not matches:
         matches = _find_matches(list_last_relaxations(interpretations), proximity)
     return [_build_suggestion(match) for match in select_best_matches(matches)]
+
+
+def _has_good_match(matches: list[Match]) -> bool:
+    return bool(matches) and matches[0].total_cost <= costs.GOOD_MATCH
 
 
 def _search_terms(

@@ -43,7 +43,12 @@ def correct_terms(terms: list[Term]) -> list[Term]:
         for term in correctable
         if term.text not in words | prefixes and not list_aliases(term.text)
     ]
-    suspects = unknown or [term for term in correctable if not term.is_generic]
+    # A short word has dozens of neighbours, so one that exists is taken as typed.
+    suspects = unknown or [
+        term
+        for term in correctable
+        if not term.is_generic and (len(term.text) > MIN_WORD_LENGTH or term.text not in words)
+    ]
     cost = costs.TYPO_IN_UNKNOWN_WORD if unknown else costs.TYPO_IN_KNOWN_WORD
 
     edits = {term: list_edits(term.text) for term in suspects[:MAX_CORRECTED_TERM_COUNT]}

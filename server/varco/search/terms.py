@@ -1,5 +1,6 @@
 """The words of a query, each with the indexed words that it may stand for."""
 
+import itertools
 from dataclasses import dataclass, field
 
 from varco.search import costs
@@ -8,6 +9,7 @@ from varco.search.normalization import split_words
 
 # Further words are ignored. The longest real names have about 20.
 MAX_TERM_COUNT = 20
+MAX_SPELLING_COUNT = 30
 
 
 @dataclass(eq=False)
@@ -77,3 +79,13 @@ def build_term(word: str, position: int, *, is_last: bool) -> Term:
 def is_generic(terms: tuple[Term, ...]) -> bool:
     """Return whether `terms` are only stop words, initials and street types, as in "via del"."""
     return bool(terms) and all(term.is_generic for term in terms)
+
+
+def list_joined_spellings(terms: tuple[Term, ...]) -> dict[str, float]:
+    """Return `terms` joined without spaces, in each combination of aliases and corrections."""
+    choices = [sorted(term.word_costs.items(), key=lambda choice: choice[1]) for term in terms]
+    combinations = itertools.islice(itertools.product(*choices), MAX_SPELLING_COUNT)
+    return {
+        "".join([word for word, _ in combination]): sum([cost for _, cost in combination])
+        for combination in combinations
+    }

@@ -9,11 +9,10 @@ from varco.coordinates import Coordinates
 from varco.search import costs
 from varco.search.entries import Entry, Lookup, select_entries
 from varco.search.keys import MIN_TOWN_PREFIX_LENGTH, format_town_key
-from varco.search.terms import Term
+from varco.search.terms import Term, list_joined_spellings
 from varco.search.tsquery import match_any_key
 
 MAX_SPAN_LENGTH = 5
-MAX_SPELLING_COUNT = 30
 TOWNS_PER_SPAN = 2
 MAX_TOWN_COUNT = 8
 # Share of the usual distance cost that separates towns of the same name.
@@ -53,7 +52,7 @@ def find_towns(terms: list[Term], proximity: Coordinates | None) -> list[TownMat
     probes = [
         (span, spellings, is_prefix)
         for span in _list_spans(terms)
-        for spellings in [_list_spellings(span)]
+        for spellings in [list_joined_spellings(span)]
         for is_prefix in ((False, True) if _may_be_town_prefix(span) else (False,))
     ]
     lookups = [
@@ -72,7 +71,9 @@ def find_towns(terms: list[Term], proximity: Coordinates | None) -> list[TownMat
                 matches.append(
                     TownMatch(entry, span, cost + _compute_namesake_cost(entry, proximity))
                 )
-    return sorted(matches, key=lambda match: (-len(match.terms), match.cost))[:MAX_TOWN_COUNT]
+    return sorted(matches, key=lambda match: match.cost - len(match.terms) * costs.NAMED_TOWN)[
+        :MAX_TOWN_COUNT
+    ]
 
 
 def _list_spans(terms: list[Term]) -> Iterator[tuple[Term, ...]]:
@@ -87,16 +88,6 @@ def _list_spans(terms: list[Term]) -> Iterator[tuple[Term, ...]]:
 def _may_be_town_prefix(span: tuple[Term, ...]) -> bool:
     letter_count = sum(len(term.text) for term in span)
     return letter_count >= MIN_TOWN_PREFIX_LENGTH and not span[0].is_street_type
-
-
-def _list_spellings(span: tuple[Term, ...]) -> dict[str, float]:
-    """Return the span's words joined, in each combination of aliases and corrections."""
-    choices = [sorted(term.word_costs.items(), key=lambda choice: choice[1]) for term in span]
-    combinations = itertools.islice(itertools.product(*choices), MAX_SPELLING_COUNT)
-    return {
-        "".join([word for word, _ in combination]): sum([cost for _, cost in combination])
-        for combination in combinations
-    }
 
 
 def _compute_name_cost(
