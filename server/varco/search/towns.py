@@ -63,17 +63,18 @@ def find_towns(terms: list[Term], proximity: Coordinates | None) -> list[TownMat
         )
         for _, spellings, is_prefix in probes
     ]
-    matches = []
+    # Overlapping regions and the two probes of a span can return one town twice.
+    matches = {}
     for (span, spellings, _), entries in zip(probes, select_entries(lookups), strict=True):
         for entry in entries:
             cost = _compute_name_cost(entry, spellings, may_end_inside_word=span[-1].is_last)
             if cost is not None:
-                matches.append(
-                    TownMatch(entry, span, cost + _compute_namesake_cost(entry, proximity))
-                )
-    return sorted(matches, key=lambda match: match.cost - len(match.terms) * costs.NAMED_TOWN)[
-        :MAX_TOWN_COUNT
-    ]
+                cost += _compute_namesake_cost(entry, proximity)
+                matches[span, entry.name, entry.coordinates] = TownMatch(entry, span, cost)
+    ranked = sorted(
+        matches.values(), key=lambda match: match.cost - len(match.terms) * costs.NAMED_TOWN
+    )
+    return ranked[:MAX_TOWN_COUNT]
 
 
 def _list_spans(terms: list[Term]) -> Iterator[tuple[Term, ...]]:
