@@ -62,6 +62,9 @@ def init_celery(app: Flask) -> None:
         },
         # A worker reconnects indefinitely.
         broker_connection_max_retries=None,
+        # No prefetch limit. A worker at its limit stops reading from Redis, and acknowledgements
+        # that fail during an outage would leave it there for good.
+        worker_prefetch_multiplier=0,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )

@@ -3,8 +3,12 @@
 import pytest
 
 from tests.integration.support import catalog
+from tests.integration.support.processes import wait_until
 from tests.integration.support.tcp_proxy import Fault
 from tests.photos.images import create_camera_file
+
+# More than a worker of the Procfile's concurrency prefetches by default.
+BACKLOG_TASK_COUNT = 10
 
 
 @pytest.mark.parametrize("fault", Fault)
@@ -51,6 +55,28 @@ def test_notification_from_a_redis_outage_is_pushed_afterwards(
     with stack.proxies["redis"].inject_fault(Fault.DOWN):
         other_member.create_review(place_id)
 
+    assert socket.wait_for_notification("placeUpdate")["placeId"] == place_id
+
+
+def test_worker_with_a_backlog_resumes_after_a_redis_outage(
+    stack, member, create_member, connect_socket, place_id
+):
+    socket = connect_socket(member)
+    review_path = f"/reviews/{member.create_review(place_id)['id']}"
+
+    def count_lost_connections():
+        return stack.processes["worker"].read_log().count("Connection to broker lost")
+
+    socket.wait_for_place(place_id, review_count=1)
+    previous_count = count_lost_connections()
+    # The lock blocks the delivery task of each edit, but not the edit.
+    with stack.lock_table("notification"):
+        for _ in range(BACKLOG_TASK_COUNT):
+            member.request_json("PUT", review_path, json={"score": 3, "visitDate": "2024-05-01"})
+        with stack.proxies["redis"].inject_fault(Fault.DOWN):
+            wait_until(lambda: count_lost_connections() > previous_count, "the worker to notice")
+
+    create_member().create_review(place_id)
     assert socket.wait_for_notification("placeUpdate")["placeId"] == place_id
 
 

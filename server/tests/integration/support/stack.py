@@ -6,7 +6,7 @@ import secrets
 import signal
 import subprocess
 import sys
-from contextlib import ExitStack
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 
 import requests
@@ -62,6 +62,12 @@ class ProductionStack(ExitStack):
         """Run `sql` directly on PostgreSQL, bypassing the proxy."""
         with self._engine.connect() as connection:
             return connection.execute(text(sql), parameters).all()
+
+    @contextmanager
+    def lock_table(self, table_name):
+        with self._engine.begin() as connection:
+            connection.execute(text(f"LOCK TABLE {table_name}"))
+            yield
 
     def kill_api_worker(self):
         worker_pids = re.findall(
