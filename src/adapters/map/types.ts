@@ -3,7 +3,7 @@ import type {ComponentType, ReactElement, Ref} from 'react';
 import type {Camera, Coordinate, Viewport} from '@/utils/geometry';
 
 /** Pins closer than this many dp merge into a cluster. */
-export const CLUSTER_RADIUS = 56;
+export const CLUSTER_RADIUS = 48;
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 20;
 
