@@ -1,0 +1,59 @@
+import type {Locator, Page} from '@playwright/test';
+import path from 'node:path';
+
+import type {Review} from '@/api/generated/model';
+
+import type {Backend, Member} from './backend';
+
+export const PHOTO_PATH = path.resolve(__dirname, '../assets/entrance.jpg');
+
+export const TEXT_FILE = {
+  name: 'notes.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('This is not an image.'),
+};
+
+/** Taps `sourceButton` in the photo sheet and answers the system's picker with `file`. */
+export async function pickFile(
+  sourceButton: Locator,
+  file: string | typeof TEXT_FILE,
+): Promise<void> {
+  const fileChooser = sourceButton.page().waitForEvent('filechooser');
+  await sourceButton.tap();
+  await (await fileChooser).setFiles(file);
+}
+
+export function getScoreOption(page: Page, score: number): Locator {
+  return page.getByRole('radio', {name: new RegExp(`^${score} `)}).first();
+}
+
+export async function listReviews(
+  backend: Backend,
+  place: {id: string},
+): Promise<Review[]> {
+  const page = await backend.call<{reviews: Review[]}>(
+    'GET',
+    `/places/${place.id}/reviews`,
+  );
+  return page.reviews;
+}
+
+export async function revokeToken(
+  backend: Backend,
+  member: Member,
+): Promise<void> {
+  await backend.call('DELETE', '/auth/token', {member});
+}
+
+/** Uses up the member's 20 reviews of the day on other places. */
+export async function exhaustDailyLimit(
+  backend: Backend,
+  member: Member,
+): Promise<void> {
+  const places = await backend.createPlaces(
+    Array.from({length: 20}, (_, index) => ({eastMeters: index * 20})),
+  );
+  for (const place of places) {
+    await backend.createReview(place, {}, member);
+  }
+}
