@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {type Backend, createEmail} from './support/backend';
+import {getButton, getCard} from './support/card';
 import {expect, test} from './support/fixtures';
 import {pressByKeyboard} from './support/keyboard';
 import type {Phone} from './support/phone';
@@ -15,10 +16,6 @@ import {
 } from './support/review';
 
 const REVIEW_TEXT = 'Level from the pavement, with room to turn.';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 function getTextField(page: Page) {
   return page.getByRole('textbox', {name: 'Anything else? (optional)'});
@@ -138,12 +135,12 @@ test('acceptance check 11: an offline review shows Queued and is posted on recon
   backend,
 }) => {
   const {place} = await openCardAsMember(phone, backend);
+  await getButton(page, 'Write review').waitFor();
   await phone.update({isOnline: false});
   await fillReview(page, 5);
 
   await getButton(page, 'Post review').tap();
-  await getButton(page, 'Write review').waitFor();
-  await expect(page.getByText('Queued', {exact: true}).first()).toBeVisible();
+  await expect(getCard(page).getByText('Queued', {exact: true})).toBeVisible();
   expect(await listReviews(backend, place)).toEqual([]);
   await phone.update({isOnline: true});
 
@@ -207,7 +204,9 @@ test('the 21st review of a day says when it will be posted', async ({
   await getButton(page, 'Post review').tap();
 
   await expect(
-    page.getByText(/20 reviews a day\. We’ll post this one .+ at \d\d:\d\d/),
+    getCard(page).getByText(
+      /20 reviews a day\. We’ll post this one .+ at \d\d:\d\d/,
+    ),
   ).toBeVisible();
 });
 

@@ -1,20 +1,25 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {DiscardSheet} from '@/features/reviewQueue/DiscardSheet';
 
-/** For a queued review that the server does not have. */
-export function DiscardButton({onDiscard}: {onDiscard: () => void}) {
+interface DiscardButtonProps {
+  isEdit: boolean;
+  onDiscard: () => void;
+}
+
+/** Drops a queue entry. A posted review stays as it is. */
+export function DiscardButton({isEdit, onDiscard}: DiscardButtonProps) {
   const {t} = useTranslation('review');
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         variant="destructiveText"
-        icon={Trash2}
-        title={t('discard.action')}
+        icon={Undo2}
+        title={t(isEdit ? 'discard.editAction' : 'discard.action')}
         className="mx-gutter"
         onPress={() => setIsConfirming(true)}
       />

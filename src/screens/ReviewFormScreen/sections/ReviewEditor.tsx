@@ -83,8 +83,10 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
   if (!isSignedIn) {
     return null;
   }
-  const postedReview = place?.ownReview;
-  const isDeletable = isEdit && postedReview?.status !== 'removed';
+  const {reviewId} = entry ?? draft;
+  // The card also reveals a review whose response was lost.
+  const isPosted = isEdit || place?.ownReview?.id === reviewId;
+  const isDeletable = isPosted && place?.ownReview?.status !== 'removed';
   return (
     <FormProvider {...form}>
       <ScreenScrollView
@@ -108,14 +110,14 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
         <PhotosSection entry={entry} />
         <SectionBand />
         <VisitSection />
-        {isDeletable && (
+        {entry && !entry.isContentSaved && !isSending && (
+          <DiscardButton isEdit={isPosted} onDiscard={discardAndLeave} />
+        )}
+        {isDeletable && !isSending && (
           <DeleteButton
-            review={{id: (entry ?? draft).reviewId, placeId: draft.place.id}}
+            review={{id: reviewId, placeId: draft.place.id}}
             onDelete={discardAndLeave}
           />
-        )}
-        {!isDeletable && entry && !isSending && (
-          <DiscardButton onDiscard={discardAndLeave} />
         )}
       </ScreenScrollView>
       {entry?.state.type === 'conflict' && (
