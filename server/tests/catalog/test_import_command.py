@@ -4,8 +4,13 @@ import gzip
 import osmium
 import pytest
 
+from dev.server.settings import build_dev_settings, get_database_url
 from tests.catalog.extract_builder import CAFE, list_values
+from tests.conftest import create_fake_adapters
+from tests.database import create_test_database
+from varco import create_app
 from varco.catalog.models import CatalogPlace, CatalogRegion
+from varco.extensions import db
 
 FILE_SUFFIXES = (".osm", ".osm.gz", ".osm.bz2", ".osm.pbf")
 
@@ -83,6 +88,27 @@ def test_region_option_names_the_region(extract, run_import):
     run_import(extract.write(), "--region", " Valle d'Aosta ")
 
     assert list_values(CatalogRegion.name) == ["Valle d'Aosta"]
+
+
+def import_into_database(database_url, extract):
+    app = create_app(build_dev_settings(database_url), create_fake_adapters(extract.directory))
+    with app.app_context():
+        result = app.test_cli_runner().invoke(args=["catalog", "import", str(extract.write())])
+        db.engine.dispose()
+    return result
+
+
+def test_unmigrated_database_is_one_line(extract):
+    with create_test_database("unmigrated") as database_url:
+        [line] = import_into_database(database_url, extract).output.splitlines()
+
+    assert "flask db upgrade" in line
+
+
+def test_missing_database_is_one_line(extract):
+    [line] = import_into_database(get_database_url("_missing"), extract).output.splitlines()
+
+    assert "DATABASE_URL" in line
 
 
 @pytest.mark.usefixtures("imported_cafe")

@@ -8,6 +8,7 @@ from sqlalchemy import func, select, text
 from varco.catalog.geometry import project_to_mercator
 from varco.catalog.models import CatalogPlace
 from varco.extensions import db
+from varco.places import viewport
 from varco.places.map_cells import MAX_LEVEL, MIN_LEVEL, TOTAL_MASK, map_cell
 
 WORLD = "-180,-90,180,90"
@@ -16,6 +17,11 @@ LOCK_TIMEOUT_SECONDS = 60
 
 def format_bbox(lat, lng, half_size):
     return f"{lng - half_size},{lat - half_size},{lng + half_size},{lat + half_size}"
+
+
+def read_wide_boxes_from_cells(monkeypatch):
+    """Make a few places take the path that thousands take."""
+    monkeypatch.setattr(viewport, "MAX_SCANNED_PLACE_COUNT", -1)
 
 
 def get_viewport(client, bbox, filters=""):

@@ -4,7 +4,12 @@ import pytest
 
 from tests.catalog_factories import create_catalog_place
 from tests.factories import build_review_body, create_auth_headers, create_review, create_reviews
-from tests.places.map_support import WORLD, assert_cells_equal_recount, format_bbox
+from tests.places.map_support import (
+    WORLD,
+    assert_cells_equal_recount,
+    format_bbox,
+    read_wide_boxes_from_cells,
+)
 from varco.places.features import Answer
 
 
@@ -16,7 +21,9 @@ from varco.places.features import Answer
     ],
     ids=["pins", "clusters", "list"],
 )
-def count_matches(request, client):
+def count_matches(request, client, monkeypatch):
+    read_wide_boxes_from_cells(monkeypatch)
+
     def count(filters):
         body = client.get(f"{request.param}&{filters}").json
         return body.get("placeCount", len(body["places"]))

@@ -5,7 +5,13 @@ import pytest
 from tests.catalog.extract_builder import CAFE, ExtractBuilder, convert_to_degrees
 from tests.catalog_factories import create_catalog_place
 from tests.factories import create_review
-from tests.places.map_support import WORLD, count_places, format_bbox, get_viewport
+from tests.places.map_support import (
+    WORLD,
+    count_places,
+    format_bbox,
+    get_viewport,
+    read_wide_boxes_from_cells,
+)
 from varco.places.features import Answer
 from varco.places.schemas import PlaceSummarySchema
 from varco.places.service import find_place
@@ -13,6 +19,13 @@ from varco.places.views import build_place_view
 
 STREET = format_bbox(45, 11, 0.004)
 HALF_SIZES = (0.0005, 0.004, 0.02, 0.1, 1, 8, 44)
+
+
+@pytest.fixture(autouse=True, params=["sparse", "dense"])
+def catalog_density(request, monkeypatch):
+    """A wide box reads the places of a sparse catalog, and the precomputed cells of a dense one."""
+    if request.param == "dense":
+        read_wide_boxes_from_cells(monkeypatch)
 
 
 def import_cafes(directory, offsets_m):
@@ -106,6 +119,7 @@ def test_places_at_one_position_form_a_cluster_with_point_bounds(client, tmp_pat
     ]
 
 
+@pytest.mark.parametrize("catalog_density", ["dense"], indirect=True)
 def test_wide_cluster_is_at_the_mean_position(client):
     create_catalog_place(lat=45, lng=11)
     create_catalog_place(lat=45, lng=13)
@@ -149,3 +163,17 @@ def test_invalid_bbox_is_422(client, bbox, expected_message):
     response = client.get(f"/places?bbox={bbox}")
 
     assert (response.status_code, response.json["errors"]) == (422, {"bbox": [expected_message]})
+
+
+@pytest.mark.parametrize("catalog_density", ["sparse"], indirect=True)
+def test_cluster_of_a_sparse_catalog_is_bounded_by_its_places(client, tmp_path):
+    lats, lngs = zip(*import_cafes(tmp_path, generate_offsets(101, 500)), strict=True)
+
+    [cluster] = get_viewport(client, WORLD)["clusters"]
+
+    assert cluster["bounds"] == {
+        "west": min(lngs),
+        "south": min(lats),
+        "east": max(lngs),
+        "north": max(lats),
+    }

@@ -57,8 +57,8 @@ WITH pair AS (
     FROM parsed_place AS area, LATERAL (
         SELECT id FROM parsed_place AS node
         WHERE node.position <@ box(
-                  (box(area.outline))[0] + point(1, 1) * point(:distance_m * area.scale, 0),
-                  (box(area.outline))[1] - point(1, 1) * point(:distance_m * area.scale, 0))
+            (box(area.outline))[0] + point(:distance_m, :distance_m) * point(area.scale, 0),
+            (box(area.outline))[1] - point(:distance_m, :distance_m) * point(area.scale, 0))
           AND node.outline IS NULL AND node.category = area.category
           AND lower(translate(node.name, '’', ''''))
               IS NOT DISTINCT FROM lower(translate(area.name, '’', ''''))
@@ -84,13 +84,12 @@ SELECT parsed_place.*,
        CASE WHEN street_address IS NOT NULL THEN 'exact'
             WHEN street_name IS NOT NULL THEN 'near' ELSE 'town' END AS address_kind
 FROM (SELECT DISTINCT ON (id) * FROM parsed_place) AS parsed_place LEFT JOIN LATERAL (
-    SELECT street_name FROM staged_segment
+    SELECT street_name, position <-> line AS distance FROM staged_segment
     WHERE street_address IS NULL AND envelope && box(
-              position + point(1, 1) * point(:distance_m * scale, 0),
-              position - point(1, 1) * point(:distance_m * scale, 0))
-      AND position <-> line <= :distance_m * scale
-    ORDER BY position <-> line, street_name LIMIT 1
-) AS nearest ON true
+        position + point(:distance_m * scale, :distance_m * scale),
+        position - point(:distance_m * scale, :distance_m * scale))
+    ORDER BY distance, street_name LIMIT 1
+) AS nearest ON distance <= :distance_m * scale
 """
 
 

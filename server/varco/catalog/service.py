@@ -7,7 +7,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
 
-from sqlalchemy import func
+from sqlalchemy import func, inspect
 from sqlalchemy.dialects.postgresql import insert
 
 from varco.catalog.address_loader import AddressCounts, load_addresses
@@ -66,6 +66,7 @@ def import_catalog(
     region_name = split_file_name(path)[0] if region_name is None else region_name.strip()
     if not region_name:
         raise CatalogImportError("The region name must not be blank")
+    _check_database()
     with _defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
         directory = Path(directory_name)
         objects = OsmReader(path, directory).read_objects()
@@ -100,6 +101,12 @@ def _validate_file(path: Path) -> None:
         raise CatalogImportError(f"{path} is not a regular file")
     if path.stat().st_size == 0:
         raise CatalogImportError(f"{path} is empty")
+
+
+def _check_database() -> None:
+    """Fail before reading the file, which takes minutes for a country."""
+    if not inspect(db.engine).has_table(CatalogRegion.__tablename__):
+        raise CatalogImportError("The database has no catalog tables; run `flask db upgrade` first")
 
 
 def _load_region(

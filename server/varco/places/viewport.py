@@ -15,6 +15,8 @@ from varco.places.map_cells import MAX_LEVEL, MIN_LEVEL, POSITION_BITS, TOTAL_MA
 MAX_ITEM_COUNT = 100
 # A box up to this wide is read from the places themselves, however tall it is.
 STREET_LEVEL_WIDTH_M = 1100
+# A wider box is too, if its cells hold at most this many places.
+MAX_SCANNED_PLACE_COUNT = 1500
 MAX_GRID_LEVEL = 28
 COORDINATE_DECIMALS = 7
 POSITION_UNIT = 2.0**-POSITION_BITS
@@ -34,7 +36,17 @@ class Viewport(NamedTuple):
     place_count: int
 
 
-# Each statement returns the places, their count, and the clusters as arrays of
+CELL_IN_GRID_SQL = """
+    level = :level
+    AND cell_x = ANY (CAST(:cell_xs AS int[])) AND cell_y = ANY (CAST(:cell_ys AS int[]))
+"""
+
+COUNT_PLACES = text(f"""
+SELECT coalesce(sum(place_count), 0) FROM map_cell
+WHERE {CELL_IN_GRID_SQL} AND filter_mask = {TOTAL_MASK}
+""")
+
+# Each statement below returns the places, their count, and the clusters as arrays of
 # (place_count, x, y, min_x, min_y, max_x, max_y). One statement reads one snapshot.
 
 # Groups the places by grid cell, then splits the smallest groups into pins while items remain.
@@ -67,8 +79,7 @@ WITH cell AS (
            CAST(sum(sum_x) AS float) / sum(place_count) * {POSITION_UNIT} AS x,
            CAST(sum(sum_y) AS float) / sum(place_count) * {POSITION_UNIT} AS y
     FROM map_cell
-    WHERE level = :level AND {cell_condition}
-      AND cell_x = ANY (CAST(:cell_xs AS int[])) AND cell_y = ANY (CAST(:cell_ys AS int[]))
+    WHERE {CELL_IN_GRID_SQL} AND {cell_condition}
     GROUP BY map_cell.cell_x, map_cell.cell_y
     HAVING sum(place_count) > 0
 )
@@ -94,14 +105,14 @@ READ_FILTERED_CELLS = _build_cells_statement(FILTER_SQL)
 def fetch_viewport(bounds: Bounds, place_filter: PlaceFilter) -> Viewport:
     """Return at most MAX_ITEM_COUNT items, which account for every matching place in `bounds`."""
     places_json, pin_count, cluster_rows = db.session.execute(
-        *build_viewport_query(bounds, place_filter)
+        *choose_viewport_query(bounds, place_filter)
     ).one()
     clusters = [_build_cluster(*row) for row in cluster_rows or ()]
     place_count = pin_count + sum(cluster.place_count for cluster in clusters)
     return Viewport(Fragment(places_json), clusters, place_count)
 
 
-def build_viewport_query(
+def choose_viewport_query(
     bounds: Bounds, place_filter: PlaceFilter
 ) -> tuple[TextClause, dict[str, Any]]:
     rectangles = project_bounds(bounds)
@@ -114,8 +125,10 @@ def build_viewport_query(
     if level > MAX_LEVEL or measure_width_m(bounds) <= STREET_LEVEL_WIDTH_M:
         return GROUP_PLACES, parameters
     cell_xs, cell_ys = _list_cells(rectangles, level)
-    statement = READ_FILTERED_CELLS if any(place_filter) else READ_TOTAL_CELLS
-    return statement, {**parameters, "level": level, "cell_xs": cell_xs, "cell_ys": cell_ys}
+    grid = {"level": level, "cell_xs": cell_xs, "cell_ys": cell_ys}
+    if db.session.scalar(COUNT_PLACES, grid) <= MAX_SCANNED_PLACE_COUNT:
+        return GROUP_PLACES, parameters
+    return READ_FILTERED_CELLS if any(place_filter) else READ_TOTAL_CELLS, parameters | grid
 
 
 def _choose_level(rectangles: list[Rectangle]) -> int:
