@@ -19,6 +19,8 @@ const OPEN_SEA = {lat: 39.5, lng: 12};
 const LONG_NAME =
   'Antica Pasticceria e Confetteria dei Fratelli Bartolomeo e Massimiliano Della Rovere Sanseverino, fondata nell’anno 1872';
 
+/** Software WebGL blocks the page while it compiles the base map's shaders. */
+const FIRST_DRAW_TIMEOUT_MS = 60_000;
 const LIST_BUTTON = {name: /^(List|Elenca) /};
 const ROW = {name: /\d m,/};
 
@@ -28,7 +30,9 @@ async function openList(page: Page) {
 
 const launchWithPins: Scenario = async ({phone}) => {
   await phone.launch({storage: {needsProfile: NEEDS}});
-  await expect(phone.getMarkers('Libreria Aurora')).toBeVisible();
+  await phone
+    .getMarkers('Libreria Aurora')
+    .waitFor({timeout: FIRST_DRAW_TIMEOUT_MS});
 };
 
 defineScreens('map', {
@@ -98,6 +102,34 @@ defineScreens('map', {
     await launchWithPins(context);
     await openList(context.page);
     await expect(context.page.getByRole('button', ROW).first()).toBeVisible();
+  },
+
+  listAfterCard: async context => {
+    const {page, t} = context;
+    await launchWithPins(context);
+    await openList(page);
+    await page.getByRole('button', ROW).nth(5).click();
+    await page.getByRole('button', {name: t('card:close')}).click();
+    await expect(page.getByRole('button', ROW).first()).toBeVisible();
+  },
+
+  listLoading: async context => {
+    const {page, t} = context;
+    await page.route('**/places/nearby?*', () => {});
+    await page.addInitScript(disableRequestTimeout);
+    await launchWithPins(context);
+    await openList(page);
+    await expect(page.getByLabel(t('loading'), {exact: true})).toBeVisible();
+  },
+
+  listFailed: async context => {
+    const {page, t} = context;
+    await page.route('**/places/nearby?*', route =>
+      route.fulfill({status: 503}),
+    );
+    await launchWithPins(context);
+    await openList(page);
+    await expect(page.getByText(t('map:list.failed'))).toBeVisible();
   },
 
   listNoMatches: async ({page, phone, t}) => {

@@ -8,8 +8,8 @@ async function openSearch({page, t}: Context) {
 }
 
 async function searchFor(context: Context, text: string) {
-  await context.phone.launch();
-  await expect(context.phone.getMarkers().first()).toBeVisible();
+  await context.phone.launch({isBaseMapVisible: false});
+  await expect(context.phone.getMarkers('Libreria Aurora')).toBeVisible();
   await openSearch(context);
   await context.page.getByRole('searchbox').fill(text);
 }

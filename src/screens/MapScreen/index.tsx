@@ -17,6 +17,8 @@ import {PlaceList} from './sections/PlaceList';
 import {PlacesMap} from './sections/PlacesMap';
 import {ToiletList} from './sections/ToiletList';
 
+const EMPTY_AREA_ZOOM_STEP = 2;
+
 export function MapScreen({route}: ScreenProps<'Map'>) {
   const camera = useCamera();
   const panels = usePanel(route.params?.target, camera.moveCamera);
@@ -33,7 +35,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
   const locateUser = useLocateUser(camera.centerOnUser);
   const banners = useBanners(pinsState, {
     onLocate: locateUser,
-    onZoomOut: () => camera.zoomBy(-2),
+    onZoomOut: () => camera.zoomBy(-EMPTY_AREA_ZOOM_STEP),
   });
   const {pins, status} = pinsState;
   const hasCount = status === 'loaded' || status === 'loading';

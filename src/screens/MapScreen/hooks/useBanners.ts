@@ -56,7 +56,7 @@ export function useBanners(
     .with({isEmpty: true}, () => ({
       icon: MapPinOff,
       message: t('banner.noPlaces'),
-      action: {title: t('zoomOut'), onPress: onZoomOut},
+      action: {title: t('banner.lookWider'), onPress: onZoomOut},
     }))
     .otherwise(() => null);
 

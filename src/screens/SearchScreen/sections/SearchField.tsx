@@ -52,7 +52,7 @@ export function SearchField({
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={onChangeText}
-        className="min-h-[52px] min-w-0 flex-1 py-2 font-regular text-body text-text"
+        className="min-h-[52px] min-w-0 flex-1 py-2 pr-2 font-regular text-body text-text"
         style={styles.input}
       />
       {text !== '' && (
