@@ -17,7 +17,8 @@ def create_test_database(name):
     if database_exists(url):
         drop_database(url)
     create_database(url, template="template0")
-    yield url
+    # Test data need not survive a crash, so a commit does not wait for the disk.
+    yield url.update_query_dict({"options": "-c synchronous_commit=off"})
     drop_database(url)
 
 
