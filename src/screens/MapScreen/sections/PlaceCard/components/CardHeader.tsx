@@ -51,12 +51,14 @@ export function CardHeader({
         )}
       </View>
       <View className="w-target">{place && <SaveButton place={place} />}</View>
-      <IconButton
-        icon={isExpanded ? ChevronDown : ChevronUp}
-        label={t(isExpanded ? 'collapse' : 'expand')}
-        aria-expanded={isExpanded}
-        onPress={() => onExpandedChange(!isExpanded)}
-      />
+      {summary && (
+        <IconButton
+          icon={isExpanded ? ChevronDown : ChevronUp}
+          label={t(isExpanded ? 'collapse' : 'expand')}
+          aria-expanded={isExpanded}
+          onPress={() => onExpandedChange(!isExpanded)}
+        />
+      )}
       <IconButton icon={X} label={t('close')} onPress={onClose} />
     </View>
   );
