@@ -27,6 +27,8 @@ def test_address_suggestion_has_the_house_location_and_no_place(search):
         pytest.param("romstra", VIA_ROMA, id="unfinished compound"),
         pytest.param("romstrase 10", f"{VIA_ROMA} 10", id="typo in compound"),
         pytest.param("via rom", VIA_ROMA, id="unfinished word"),
+        pytest.param("22 corso de", "Corso della Libertà 22", id="unfinished after the number"),
+        pytest.param("via mazzini 8 al", "Via Mazzini 8", id="two letters of the town"),
         pytest.param("roma 10", f"{VIA_ROMA} 10", id="omitted street type"),
         pytest.param("piazza mazzini 8", "Via Mazzini 8", id="wrong street type"),
         pytest.param("vai mazzini 8", "Via Mazzini 8", id="typo in street type"),

@@ -45,6 +45,7 @@ def test_place_suggestion_opens_its_card(search, session_app):
         pytest.param("bar 900", "Bar 900", id="number in the name"),
         pytest.param("dagino", "Da Gino", id="omitted space"),
         pytest.param("oro log", CAFE, id="stray space"),
+        pytest.param("salus a", "Salus", id="first letter of the town"),
         pytest.param("sea museum", "Museo del Mare", id="alternative name"),
         pytest.param("ristorante da gino", "Da Gino", id="kind before the name"),
     ],

@@ -47,7 +47,7 @@ def list_interpretations(terms: list[Term], towns: list[TownMatch]) -> list[Inte
     found += [result for base in found for result in _extract_kind(base)]
     literal, *others = map(_penalize_kind_as_name, found)
     # "via" alone, beside a number or a town, would match every street.
-    others = [replace(other, requires_whole_name=is_generic(other.name_terms)) for other in others]
+    others = [replace(other, requires_whole_name=_lacks_name(other.name_terms)) for other in others]
     return [literal, *_select_cheapest(others)]
 
 
@@ -81,10 +81,9 @@ def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
             found.append(_split_street(base, len(terms) - 1))
         for index, term in enumerate(terms):
             relaxed = _ignore_term(base, term)
-            is_street_name = index > 0 and terms[index - 1].is_street_type
-            if not (term.is_optional or is_street_name) and any(
-                map(_is_distinctive, relaxed.name_terms)
-            ):
+            is_street_name = index == 1 and terms[0].is_street_type
+            is_required = term.is_last or not term.is_optional
+            if is_required and not is_street_name and any(map(_is_distinctive, relaxed.name_terms)):
                 is_one_word = sum(not other.is_generic for other in relaxed.name_terms) == 1
                 found.append(replace(relaxed, requires_whole_name=is_one_word))
     return _select_cheapest(found)
@@ -98,13 +97,12 @@ def _extract_house_number(base: Interpretation) -> Iterator[Interpretation]:
         start = index - 1 if index and terms[index - 1].text in HOUSE_NUMBER_MARKERS else index
         has_suffix = index + 1 < len(terms) and _is_number_suffix(terms[index + 1])
         for end in (index + 2, index + 1) if has_suffix else (index + 1,):
-            name_terms = tuple(
-                other for other in terms[:start] + terms[end:] if not _is_postcode(other)
-            )
-            if name_terms:
+            is_remainder_short = start > 0 and _is_province_code(terms[end:])
+            other_terms = terms[:start] + (() if is_remainder_short else terms[end:])
+            if name_terms := tuple(other for other in other_terms if not _is_postcode(other)):
                 yield Interpretation(
                     name_terms,
-                    cost=costs.HOUSE_NUMBER,
+                    cost=costs.HOUSE_NUMBER + is_remainder_short * costs.EXTRA_OPTIONAL_WORD,
                     house_number=" ".join(part.text for part in terms[index:end]),
                     is_street_only=True,
                 )
@@ -124,8 +122,7 @@ def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretat
         yield replace(located, name_terms=name_terms)
     # A postal address goes on after the town with a province, a region or a country.
     follows_number = bool(before) and town.terms[0].position - before[-1].position > 1
-    is_province = len(after) == 1 and len(after[0].text) <= MAX_PROVINCE_CODE_LENGTH
-    if before and after and (follows_number or is_province) and not after[0].is_number:
+    if before and after and (follows_number or _is_province_code(after)) and not after[0].is_number:
         yield replace(located, name_terms=before, cost=located.cost + costs.WORD_AFTER_TOWN)
 
 
@@ -202,12 +199,27 @@ def _strip_optional_tail(terms: tuple[Term, ...]) -> tuple[Term, ...]:
     return terms
 
 
+def _lacks_name(terms: tuple[Term, ...]) -> bool:
+    """In "22 via le", the last word may be the start of a name."""
+    return is_generic(terms) and not (len(terms) > 1 and terms[-1].is_last)
+
+
 def _is_distinctive(term: Term) -> bool:
     return not (term.is_generic or term.is_number or term.text in KIND_WORDS)
 
 
 def _is_number_suffix(term: Term) -> bool:
     return term.text in HOUSE_NUMBER_SUFFIXES or (len(term.text) == 1 and term.text.isalpha())
+
+
+def _is_province_code(terms: tuple[Term, ...]) -> bool:
+    """Two letters at the end are a province, or too little of a town's name to look it up."""
+    return (
+        len(terms) == 1
+        and len(terms[0].text) <= MAX_PROVINCE_CODE_LENGTH
+        and terms[0].text.isalpha()
+        and terms[0].text.isascii()
+    )
 
 
 def _is_postcode(term: Term) -> bool:

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from varco.extensions import db
 from varco.search import costs
 from varco.search.kind_phrases import KIND_WORDS
-from varco.search.lexicon import STOP_WORDS, is_optional_word, is_street_type, list_aliases
+from varco.search.lexicon import STOP_WORDS, is_street_type, list_aliases
 from varco.search.normalization import list_alphabet
 from varco.search.terms import Term
 
@@ -43,15 +43,14 @@ def correct_terms(terms: list[Term]) -> list[Term]:
         for term in correctable
         if term.text not in words | prefixes and not list_aliases(term.text)
     ]
-    # A short word has dozens of neighbours, so one that exists is taken as typed.
-    suspects = unknown or [
-        term
-        for term in correctable
-        if not term.is_generic and (len(term.text) > MIN_WORD_LENGTH or term.text not in words)
-    ]
+    suspects = unknown or [term for term in correctable if not term.is_generic]
     cost = costs.TYPO_IN_UNKNOWN_WORD if unknown else costs.TYPO_IN_KNOWN_WORD
 
     edits = {term: list_edits(term.text) for term in suspects[:MAX_CORRECTED_TERM_COUNT]}
+    for term in edits:
+        # A short word that exists has dozens of neighbours, so only a missing letter is tried.
+        if len(term.text) == MIN_WORD_LENGTH and not unknown:
+            edits[term] = {edit for edit in edits[term] if len(edit) > MIN_WORD_LENGTH}
     is_unfinished = terms[-1] in unknown and len(terms[-1].text) >= MIN_PREFIX_LENGTH
     words, prefixes = _select_known(
         set().union(*edits.values()), edits.get(terms[-1], ()) if is_unfinished else ()
@@ -81,7 +80,6 @@ def _add_corrections(term: Term, words: set[str], prefixes: set[str], cost: floa
     is_unknown = cost == costs.TYPO_IN_UNKNOWN_WORD
     return replace(
         term,
-        is_optional=is_unknown and any(map(is_optional_word, words)),
         is_street_type=is_unknown and any(map(is_street_type, words)),
         word_costs=dict.fromkeys(sorted(words | aliases), cost) | term.word_costs,
         prefix_costs=dict.fromkeys(sorted(prefixes), cost + costs.UNFINISHED_LAST_WORD)
