@@ -7,6 +7,7 @@ import {
   exhaustDailyLimit,
   getScoreOption,
   pickFile,
+  removeReportedReview,
   revokeToken,
 } from '../support/review';
 import {type Scenario, defineScreens} from '../support/screenshots';
@@ -89,7 +90,7 @@ async function moderateReview(
   const member = await backend.createMember({role: 'moderator'});
   await backend.call('POST', `/reviews/${reviewId}/report`, {member, body: {}});
   if (status === 'removed') {
-    await backend.call('POST', `/mod/reports/${reviewId}/remove`, {member});
+    await removeReportedReview(backend, member, reviewId);
   }
 }
 
@@ -120,8 +121,26 @@ defineScreens('review', {
   edit: openEdit,
   loading: async context => {
     await openCard(context);
+    await waitForText(context.page, context.t('card:writeReview'));
     await interceptRequests(context.page, /^\/places\/[\w-]{36}$/, 'hang');
     await tapButton(context.page, context.t('card:writeReview'));
+  },
+  loadFailed: async context => {
+    const {page, phone, backend, t} = context;
+    const {author} = await backend.createReview(
+      await backend.createPlace(PLACE),
+    );
+    await phone.launch({member: author});
+    await openMyReviews(context);
+    await interceptRequests(page, /^\/places\/[\w-]{36}$/, 'fail');
+    await page.getByRole('button', {name: `${PLACE.name}, 5`}).tap();
+    await waitForText(page, t('review:loadFailed'));
+  },
+  draftRestored: async context => {
+    const {place} = await startReview(context);
+    await context.phone.restart();
+    await context.phone.openLink(`varco://places/${place.id}`);
+    await openForm(context);
   },
   missingScore: async context => {
     await openCard(context);

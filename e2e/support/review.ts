@@ -1,7 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import path from 'node:path';
 
-import type {Review} from '@/api/generated/model';
+import type {ReportPage, Review} from '@/api/generated/model';
 
 import type {Backend, Member} from './backend';
 
@@ -43,6 +43,29 @@ export async function revokeToken(
   member: Member,
 ): Promise<void> {
   await backend.call('DELETE', '/auth/token', {member});
+}
+
+/** Other tests leave reports in the queue, so the review may be on any page. */
+export async function removeReportedReview(
+  backend: Backend,
+  member: Member,
+  reviewId: string,
+  query = '',
+): Promise<void> {
+  const {reports, nextCursor} = await backend.call<ReportPage>(
+    'GET',
+    `/mod/reports?${query}`,
+    {member},
+  );
+  const report = reports.find(({review}) => review.id === reviewId);
+  if (report) {
+    await backend.call('POST', `/mod/reports/${report.id}/remove`, {member});
+  } else if (nextCursor) {
+    const nextQuery = String(new URLSearchParams({cursor: nextCursor}));
+    await removeReportedReview(backend, member, reviewId, nextQuery);
+  } else {
+    throw new Error(`Review ${reviewId} has no open report`);
+  }
 }
 
 /** Uses up the member's 20 reviews of the day on other places. */

@@ -6,9 +6,10 @@ import {
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 
 import {memberIdAtom} from '@/atoms/session';
+import {discardReviewAtom} from '@/features/reviewQueue/queue';
 
 import {useApi} from './ApiProvider';
 import {parseRequestFailure} from './errors';
@@ -62,11 +63,14 @@ export function useApplyReviewChange(): (place: Place) => Promise<void> {
   };
 }
 
+/** Also drops the place's draft and queue entry, which would bring the review back. */
 export function useDeleteReviewMutation({
   id,
   placeId,
 }: Pick<Review, 'id' | 'placeId'>): UseMutationResult<Place, Error, void> {
   const api = useApi();
+  const memberId = useAtomValue(memberIdAtom);
+  const discardReview = useSetAtom(discardReviewAtom);
   const applyReviewChange = useApplyReviewChange();
   return useMutation({
     mutationFn: async () => {
@@ -80,6 +84,11 @@ export function useDeleteReviewMutation({
         return (await api.getPlace(placeId)).data;
       }
     },
-    onSuccess: applyReviewChange,
+    onSuccess: place => {
+      if (memberId !== null) {
+        discardReview({memberId, place});
+      }
+      return applyReviewChange(place);
+    },
   });
 }

@@ -19,12 +19,14 @@ import {DISPLAY_NAME_LENGTH, displayNameFormSchema} from './validation';
 interface DisplayNameFormProps extends PropsWithChildren {
   /** Null for the first name, which also accepts the terms. */
   currentName: string | null;
+  onChange?: (name: string) => void;
   onSave?: () => void;
 }
 
 /** `children` introduce the field. */
 export function DisplayNameForm({
   currentName,
+  onChange,
   onSave,
   children,
 }: DisplayNameFormProps) {
@@ -56,13 +58,15 @@ export function DisplayNameForm({
       <View className="gap-5 px-gutter pt-2">
         {children}
         <TextField
-          autoFocus
+          // The keyboard would cover the terms.
+          autoFocus={!isFirstName}
           ref={field.ref}
           label={t('name.label')}
           hint={t('name.hint', DISPLAY_NAME_LENGTH)}
           value={field.value}
           onChangeText={text => {
             field.onChange(text);
+            onChange?.(text);
             if (error) {
               reset();
             }

@@ -8,11 +8,12 @@ import {memberAtom} from '@/atoms/session';
 import {Screen} from '@/components/Screen';
 import {SignInPrompt} from '@/components/SignInPrompt';
 import {Text} from '@/components/Text';
+import {LeaveSheet} from '@/features/leaveGuard/LeaveSheet';
+import {useLeaveGuard} from '@/features/leaveGuard/useLeaveGuard';
 import {DisplayNameForm} from '@/features/signIn/DisplayNameForm';
 import {useToast} from '@/hooks/useToast';
-import type {ScreenProps} from '@/navigation/types';
 
-export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
+export function DisplayNameScreen() {
   const {t} = useTranslation('signIn');
   const showToast = useToast();
   const member = useAtomValue(memberAtom);
@@ -21,10 +22,12 @@ export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
   if (member && member.id !== author?.id) {
     setAuthor(member);
   }
+  const [isChanged, setIsChanged] = useState(false);
+  const {isAsking, leave, stay} = useLeaveGuard(isChanged && member !== null);
 
   const finishEditing = () => {
     showToast(t('name.saved'));
-    navigation.goBack();
+    leave();
   };
 
   return (
@@ -37,11 +40,15 @@ export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
           <DisplayNameForm
             key={author.id}
             currentName={author.displayName}
+            onChange={name =>
+              setIsChanged(name.trim() !== (author.displayName ?? ''))
+            }
             onSave={finishEditing}>
             <Text color="text-secondary">{t('name.message')}</Text>
           </DisplayNameForm>
         </View>
       )}
+      {isAsking && <LeaveSheet onConfirm={leave} onCancel={stay} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {expireSessionAtom} from '@/atoms/session';
 import {lastPinsAtom} from '@/features/map/lastPins';
+import {enqueueReviewAtom} from '@/features/reviewQueue/queue';
 import {getLocalDate} from '@/features/reviewQueue/reviewValues';
 import {allDraftsAtom, allEntriesAtom} from '@/features/reviewQueue/storage';
 import {pressButton, pressControl} from '@/testing/actions';
@@ -13,7 +14,7 @@ import {
   buildUser,
 } from '@/testing/factories';
 import {mockServer, renderScreen} from '@/testing/render';
-import {buildPickedPhoto, signIn} from '@/testing/reviewQueue';
+import {buildDraft, buildPickedPhoto, signIn} from '@/testing/reviewQueue';
 import {startReviewServer} from '@/testing/reviewServer';
 
 const TEXT_LABEL = 'Anything else? (optional)';
@@ -171,6 +172,23 @@ describe('an existing review', () => {
     expect(server.reviews).toEqual([]);
   });
 
+  it('stays deleted when its lost response had left it queued', async () => {
+    const server = startReviewServer([
+      buildReview({id: buildDraft().reviewId}),
+    ]);
+    server.failNext('create', [429, {}, {'retry-after': '3600'}]);
+    const {store} = await renderForm({
+      initializeStore: appStore =>
+        appStore.set(enqueueReviewAtom, buildDraft()),
+    });
+    await pressButton('Delete review');
+
+    await pressButton('Delete');
+
+    await expectFormClosed();
+    expect(store.get(allEntriesAtom)).toEqual([]);
+  });
+
   it.each([
     ['reported', 1],
     ['removed', 0],
@@ -188,6 +206,34 @@ describe('an existing review', () => {
       ).toHaveLength(expectedCount);
     },
   );
+});
+
+describe('a review from another device', () => {
+  async function postIntoConflict() {
+    const {server} = await openForm();
+    server.reviews.push(buildReview({score: 1, text: 'Earlier words'}));
+    await postWithScore();
+    await screen.findByText('Earlier words');
+    return server;
+  }
+
+  it('is overwritten on Replace, which closes the form', async () => {
+    const server = await postIntoConflict();
+
+    await pressButton('Replace with the new review');
+
+    await expectFormClosed();
+    expect(server.reviews).toMatchObject([{score: 4}]);
+  });
+
+  it('does not report a discarded review as posted', async () => {
+    await postIntoConflict();
+
+    await pressButton('Discard the new review');
+
+    await expectFormClosed();
+    expect(screen.queryByText(/^Review posted/)).toBeNull();
+  });
 });
 
 describe('the draft', () => {

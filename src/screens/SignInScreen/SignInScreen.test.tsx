@@ -151,6 +151,15 @@ describe('the display name', () => {
     );
   });
 
+  it('is not abandoned without a question', async () => {
+    await renderScreen('DisplayName', {member: buildUser()});
+    await fillField('Display name', 'Giuli');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('stays in its field when saving fails', async () => {
     mockServer.onPatch('/me').reply(500);
     await renderScreen('DisplayName', {member: buildUser()});

@@ -19,17 +19,22 @@ export function DeleteButton({review, onDelete}: DeleteButtonProps) {
   const {t} = useTranslation('review');
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const {mutate, reset, error, isPending} = useDeleteReviewMutation(review);
+  const {mutateAsync, reset, error, isPending} =
+    useDeleteReviewMutation(review);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const deleteReview = () =>
-    mutate(undefined, {
-      onSuccess: () => {
-        setIsConfirming(false);
-        showToast(t('delete.done'));
-        onDelete();
-      },
-    });
+  // `mutate`'s callbacks would not run: the deletion can unmount this button.
+  const deleteReview = async () => {
+    try {
+      await mutateAsync();
+    } catch {
+      // The sheet shows `error`.
+      return;
+    }
+    setIsConfirming(false);
+    showToast(t('delete.done'));
+    onDelete();
+  };
 
   const errorMessage =
     parseRequestFailure(error).code === 'review_removed'

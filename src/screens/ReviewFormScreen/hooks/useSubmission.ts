@@ -9,17 +9,19 @@ import type {ReviewValues} from '@/features/reviewQueue/reviewValues';
 import type {QueuedReview, ReviewDraft} from '@/features/reviewQueue/schemas';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
-export type SubmissionResult = 'posted' | 'queued';
+type SubmissionResult = 'posted' | 'queued' | 'refused';
 
 interface Submission {
   submit: (values: ReviewValues) => void;
+  /** Waits for the result of an entry that became due without `submit`. */
+  followEntry: () => void;
   isSending: boolean;
 }
 
 function getProgress(
   entry: QueuedReview | undefined,
   isOnline: boolean,
-): SubmissionResult | 'sending' | 'refused' {
+): SubmissionResult | 'sending' {
   if (entry === undefined) {
     return 'posted';
   }
@@ -29,26 +31,28 @@ function getProgress(
   return entry.state.type === 'pending' && isOnline ? 'sending' : 'queued';
 }
 
-/** Puts the review into the queue, and follows its entry until it needs the form no more. */
+/** Puts the review into the queue, and follows its entry to the result of the next attempt. */
 export function useSubmission(
   draft: ReviewDraft,
-  onFinish: (result: SubmissionResult) => void,
+  onAccept: (result: 'posted' | 'queued') => void,
 ): Submission {
   const enqueueReview = useSetAtom(enqueueReviewAtom);
   const entry = useQueuedReview(draft.place.id);
   const isAuthorSignedIn = useAtomValue(memberIdAtom) === draft.memberId;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isFollowing, setIsFollowing] = useState(false);
   const progress =
-    isSubmitted && isAuthorSignedIn ? getProgress(entry, isOnline) : null;
+    isFollowing && isAuthorSignedIn ? getProgress(entry, isOnline) : null;
 
   const finish = useEffectEvent((result: SubmissionResult) => {
-    setIsSubmitted(false);
-    onFinish(result);
+    setIsFollowing(false);
+    if (result !== 'refused') {
+      onAccept(result);
+    }
   });
   useEffect(() => {
-    if (isFocused && (progress === 'posted' || progress === 'queued')) {
+    if (isFocused && progress !== null && progress !== 'sending') {
       finish(progress);
     }
   }, [isFocused, progress]);
@@ -56,8 +60,9 @@ export function useSubmission(
   return {
     submit: values => {
       enqueueReview({...draft, values});
-      setIsSubmitted(true);
+      setIsFollowing(true);
     },
+    followEntry: () => setIsFollowing(true),
     isSending: progress === 'sending',
   };
 }

@@ -5,20 +5,24 @@ import type {QueuedReview} from '@/features/reviewQueue/schemas';
 
 interface ConflictPromptProps {
   entry: QueuedReview;
+  onReplace: () => void;
   onDiscard: () => void;
 }
 
 /** Opens when mounted. After Close, submitting the form brings the conflict, and this sheet, back. */
-export function ConflictPrompt({entry, onDiscard}: ConflictPromptProps) {
+export function ConflictPrompt({
+  entry,
+  onReplace,
+  onDiscard,
+}: ConflictPromptProps) {
   const [isOpen, setIsOpen] = useState(true);
-  const closeSheet = () => setIsOpen(false);
   return (
     isOpen && (
       <ConflictSheet
         entry={entry}
-        onReplace={closeSheet}
+        onReplace={onReplace}
         onDiscard={onDiscard}
-        onClose={closeSheet}
+        onClose={() => setIsOpen(false)}
       />
     )
   );

@@ -6,15 +6,15 @@ import {View} from 'react-native';
 import type {Review} from '@/api/generated/model';
 import {Notice} from '@/components/Notice';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {useLeaveGuard} from '@/features/leaveGuard/useLeaveGuard';
 import {ReviewContent} from '@/features/reviews/ReviewContent';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {DeleteButton} from '../components/DeleteButton';
 
 /** A reported review can only be deleted, and a removed one only read. */
 export function LockedReview({review}: {review: Review}) {
   const {t} = useTranslation('review');
-  const navigation = useAppNavigation();
+  const {leave} = useLeaveGuard(false);
   const isReported = review.status === 'reported';
   const status = isReported ? 'reported' : 'removed';
   return (
@@ -28,9 +28,7 @@ export function LockedReview({review}: {review: Review}) {
         />
         <ReviewContent review={review} />
       </View>
-      {isReported && (
-        <DeleteButton review={review} onDelete={() => navigation.goBack()} />
-      )}
+      {isReported && <DeleteButton review={review} onDelete={leave} />}
     </ScreenScrollView>
   );
 }

@@ -4,9 +4,10 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import type {Place} from '@/api/generated/model';
-import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {SectionBand} from '@/components/Separators';
+import {LeaveSheet} from '@/features/leaveGuard/LeaveSheet';
+import {useLeaveGuard} from '@/features/leaveGuard/useLeaveGuard';
 import {removeDraftAtom} from '@/features/reviewQueue/drafts';
 import {discardReviewAtom, useQueuedReview} from '@/features/reviewQueue/queue';
 import {
@@ -22,7 +23,6 @@ import {SubmitButton} from '../components/SubmitButton';
 import {useDraft} from '../hooks/useDraft';
 import {useErrorHighlights} from '../hooks/useErrorHighlights';
 import type {FormSource} from '../hooks/useFormSource';
-import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import {useSubmission} from '../hooks/useSubmission';
 import {ConflictPrompt} from '../modals/ConflictPrompt';
 import {reviewFormSchema} from '../validation';
@@ -58,7 +58,7 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
   const {isChanged, markSaved} = useDraft(form, source);
   const {isAsking, leave, stay} = useLeaveGuard(isChanged && isSignedIn);
   const {scrollViewRef, scrollToErrors} = useErrorHighlights(form, entry);
-  const {submit, isSending} = useSubmission(draft, result => {
+  const {submit, followEntry, isSending} = useSubmission(draft, result => {
     const postedMessage = t(isEdit ? 'saved' : 'posted');
     showToast(result === 'queued' ? t('queue.queued') : postedMessage);
     // Changes made while the review was being sent keep the form open.
@@ -116,20 +116,19 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
         {isDeletable && !isSending && (
           <DeleteButton
             review={{id: reviewId, placeId: draft.place.id}}
-            onDelete={discardAndLeave}
+            onDelete={leave}
           />
         )}
       </ScreenScrollView>
       {entry?.state.type === 'conflict' && (
-        <ConflictPrompt entry={entry} onDiscard={discardAndLeave} />
+        <ConflictPrompt
+          entry={entry}
+          onReplace={followEntry}
+          onDiscard={discardAndLeave}
+        />
       )}
       {isAsking && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('leave.title')}
-          message={t('leave.message')}
-          confirmTitle={t('leave.confirm')}
-          cancelTitle={t('leave.cancel')}
+        <LeaveSheet
           onConfirm={() => {
             removeDraft(draft);
             leave();

@@ -52,6 +52,8 @@ export function CodeField({value, onChange, onSubmit, error}: CodeFieldProps) {
           aria-label={t('code.label')}
           accessibilityHint={error}
           value={value}
+          // The caret is invisible, so it stays after the last digit.
+          selection={{start: value.length, end: value.length}}
           onChangeText={text => onChange(normalizeCode(text, value))}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}

@@ -64,8 +64,16 @@ export function CodeStep({email, onResend}: CodeStepProps) {
       : fieldState.error && t('code.incomplete');
 
   return (
-    <ScreenScrollView>
-      <View className="gap-6 px-gutter pt-2">
+    // The iOS number pad has no return key, so the button rises with it.
+    <ScreenScrollView
+      actions={
+        <Button
+          title={t('common:signIn')}
+          isLoading={verification.isPending}
+          onPress={() => verifyCode()}
+        />
+      }>
+      <View className="gap-5 px-gutter pt-2">
         <StepIntro
           icon={Mail}
           title={t('code.title')}
@@ -90,19 +98,12 @@ export function CodeStep({email, onResend}: CodeStepProps) {
             message={t('code.resent')}
           />
         )}
-        <View className="gap-2">
-          <Button
-            title={t('common:signIn')}
-            isLoading={verification.isPending}
-            onPress={() => verifyCode()}
-          />
-          <Button
-            variant="text"
-            title={t('code.resend')}
-            isLoading={resend.isPending}
-            onPress={resendCode}
-          />
-        </View>
+        <Button
+          variant="text"
+          title={t('code.resend')}
+          isLoading={resend.isPending}
+          onPress={resendCode}
+        />
       </View>
     </ScreenScrollView>
   );
