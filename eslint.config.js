@@ -20,6 +20,7 @@ const DEVICE_LIBRARY_IMPORTS = {
     '@react-native-community/*',
     'react-native-background-fetch',
     'react-native-config',
+    'react-native-file-access',
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-localize',
