@@ -77,6 +77,9 @@ def parse_environment(environment: Mapping[str, str]) -> Settings:
         ),
         "RATELIMIT_STORAGE_URI": environment["REDIS_URL"],
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # The fallback covers only the first thread that finds Redis unavailable. Requests that were
+        # waiting for Redis at the same time pass uncounted, instead of failing with a 500.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "RATELIMIT_STORAGE_OPTIONS": {
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -1,5 +1,7 @@
 """One dependency at a time is down or hung. Every request has the app's 10 s timeout."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.integration.support import catalog
@@ -35,6 +37,17 @@ def test_posting_a_review_works_during_an_outage(stack, member, place_id, servic
         response = member.post_review(place_id)
 
     assert response.status_code == 201
+
+
+def test_simultaneous_reviews_are_posted_when_redis_hangs(
+    stack, create_member, unreviewed_place_ids
+):
+    members = [create_member() for _ in range(6)]
+
+    with stack.proxies["redis"].inject_fault(Fault.HUNG), ThreadPoolExecutor(6) as executor:
+        posts = [executor.submit(item.post_review, next(unreviewed_place_ids)) for item in members]
+
+    assert [post.result().status_code for post in posts] == [201] * 6
 
 
 @pytest.mark.parametrize("fault", Fault)
