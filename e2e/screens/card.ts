@@ -35,8 +35,16 @@ function openSample(
 
 const openCafe = openSample('Caffè del Portico');
 
+/** `scrollIntoView` would also shift the clipped views around the list. */
 async function scrollToTop(element: Locator) {
-  await element.evaluate(node => node.scrollIntoView({block: 'start'}));
+  await element.evaluate(node => {
+    let list = node.parentElement!;
+    while (getComputedStyle(list).overflowY !== 'auto') {
+      list = list.parentElement!;
+    }
+    list.scrollTop +=
+      node.getBoundingClientRect().top - list.getBoundingClientRect().top;
+  });
 }
 
 async function expandTo({page, t}: Context, headingName: string) {

@@ -7,5 +7,11 @@ export function useMeasuredHeight(): [
   (event: LayoutChangeEvent) => void,
 ] {
   const [height, setHeight] = useState(0);
-  return [height, event => setHeight(event.nativeEvent.layout.height)];
+  const handleLayout = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
+    // A view on a hidden screen measures 0 by 0; it keeps its height for the return.
+    if (layout.width !== 0) {
+      setHeight(layout.height);
+    }
+  };
+  return [height, handleLayout];
 }

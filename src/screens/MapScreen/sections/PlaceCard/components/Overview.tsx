@@ -65,8 +65,10 @@ function RecentChangeWarning({place}: {place: PlaceSummary}) {
       isAnnounced
       tone="warning"
       icon={History}
-      title={features.map(feature => t(`place:feature.${feature}`)).join(', ')}
-      message={t('recentChange')}
+      title={t('recentChange')}
+      message={features
+        .map(feature => t(`place:feature.${feature}`))
+        .join(', ')}
     />
   );
 }
