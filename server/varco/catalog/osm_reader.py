@@ -23,6 +23,8 @@ MUNICIPALITY_ADMIN_LEVEL = "8"
 Tags = dict[str, str]
 # Positions as [lng, lat].
 Points = list[list[float]]
+# The geometry of each way that a relation needs, by id; None while the file has not supplied it.
+MemberLines = dict[int, shapely.Geometry | None]
 
 
 class OsmObject(NamedTuple):
@@ -66,9 +68,15 @@ class OsmReader:
                 raise CatalogImportError(
                     f"{self._path} is a change or history file, not an extract"
                 )
+            relations = list(self._read_area_relations())
+            member_lines: MemberLines = {
+                way_id: None
+                for relation in relations
+                for way_id in relation.outer_way_ids + relation.inner_way_ids
+            }
             yield from self._read_nodes()
-            yield from self._read_ways()
-            yield from self._read_relations()
+            yield from self._read_ways(member_lines)
+            yield from self._assemble_relations(relations, member_lines)
         except (RuntimeError, ValueError, IndexError, osmium.InvalidLocationError) as error:
             reason = " ".join(str(error).split())
             raise CatalogImportError(
@@ -89,23 +97,32 @@ class OsmReader:
             lng, lat = feature["geometry"]["coordinates"]
             yield OsmObject(f"osm:n{node.id}", tags, lat, lng, [], None, _get_edit_date(node, tags))
 
-    def _read_ways(self) -> Iterator[OsmObject]:
-        for way, points in self._iterate_ways(_build_relevance_filter()):
-            tags = _read_tags(way)
+    def _read_ways(self, member_lines: MemberLines) -> Iterator[OsmObject]:
+        """Also fills in `member_lines`."""
+        way_filter = _match_any(_build_relevance_filter(), IdFilter(member_lines))
+        for way in self._iterate(WAY, way_filter, self._location_handler):
+            way_id, tags, points = way.id, _read_tags(way), self._read_points(way)
+            if not points:
+                continue
+            if way_id in member_lines:
+                is_line = len(points) > 1
+                member_lines[way_id] = (
+                    shapely.LineString(points) if is_line else shapely.Point(*points)
+                )
             is_area = len(points) > 3 and points[0] == points[-1] and "highway" not in tags
             area = shapely.polygons(points) if is_area else None
             lat, lng = _find_inner_point(area) if area else _find_middle_point(points)
             edit_date = _get_edit_date(way, tags)
-            yield OsmObject(f"osm:w{way.id}", tags, lat, lng, points, area, edit_date)
+            yield OsmObject(f"osm:w{way_id}", tags, lat, lng, points, area, edit_date)
 
-    def _iterate_ways(self, way_filter: Any) -> Iterator[tuple[osmium.osm.Way, Points]]:
-        for way in self._iterate(WAY, way_filter, self._location_handler):
-            try:
-                points = orjson.loads(self._geojson_factory.create_linestring(way))["coordinates"]
-            except (osmium.InvalidLocationError, RuntimeError):
-                points = self._list_located_points(way)
-            if points:
-                yield way, points
+    def _read_points(self, way: osmium.osm.Way) -> Points:
+        try:
+            points: Points = orjson.loads(self._geojson_factory.create_linestring(way))[
+                "coordinates"
+            ]
+        except (osmium.InvalidLocationError, RuntimeError):
+            return self._list_located_points(way)
+        return points
 
     def _list_located_points(self, way: osmium.osm.Way) -> Points:
         """Return what a clipped extract has of a way that is no complete line."""
@@ -115,20 +132,14 @@ class OsmReader:
             )
         return [[node.lon, node.lat] for node in way.nodes if node.location.valid()]
 
-    def _read_relations(self) -> Iterator[OsmObject]:
-        relations = list(self._read_area_relations())
-        way_filter = IdFilter(
-            {way_id for item in relations for way_id in item.outer_way_ids + item.inner_way_ids}
-        )
-        lines = {
-            way.id: shapely.linestrings(points) if len(points) > 1 else shapely.Point(points[0])
-            for way, points in self._iterate_ways(way_filter)
-        }
+    def _assemble_relations(
+        self, relations: list[Relation], member_lines: MemberLines
+    ) -> Iterator[OsmObject]:
         for relation in relations:
-            members = list(map(lines.get, relation.outer_way_ids))
+            members = list(map(member_lines.get, relation.outer_way_ids))
             # Without its complete outer ring, a hole would be taken for the area.
             if all(members):
-                members += map(lines.get, relation.inner_way_ids)
+                members += map(member_lines.get, relation.inner_way_ids)
             members += map(self._find_node_point, relation.node_ids)
             if parts := list(filter(None, members)):
                 yield _assemble_relation(relation, parts)
@@ -176,9 +187,12 @@ def is_municipality(tags: Tags) -> bool:
 
 def _build_relevance_filter() -> Any:
     """Return a native filter for objects with a relevant key, and for toilets, which need none."""
-    return InvertFilter(
-        InvertFilter(KeyFilter(*RELEVANT_KEYS)), InvertFilter(TagFilter(("amenity", "toilets")))
-    )
+    return _match_any(KeyFilter(*RELEVANT_KEYS), TagFilter(("amenity", "toilets")))
+
+
+def _match_any(*filters: Any) -> Any:
+    """A chain of filters is a conjunction, so this applies De Morgan's law."""
+    return InvertFilter(*map(InvertFilter, filters))
 
 
 def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
