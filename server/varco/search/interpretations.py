@@ -36,6 +36,8 @@ class Interpretation:
     street_terms: tuple[Term, ...] = ()
     is_street_only: bool = False
     requires_whole_name: bool = False
+    # A relaxed interpretation is a guess, and is looked up only nearby.
+    is_relaxed: bool = False
 
 
 def list_interpretations(terms: list[Term], towns: list[TownMatch]) -> list[Interpretation]:
@@ -66,7 +68,7 @@ def list_street_relaxations(bases: list[Interpretation]) -> list[Interpretation]
                         relaxed, is_street_only=True, requires_whole_name=not term.is_street_type
                     )
                 )
-    return _select_cheapest(found)
+    return [replace(option, is_relaxed=True) for option in _select_cheapest(found)]
 
 
 def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
@@ -75,9 +77,9 @@ def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
     for base in bases:
         terms = base.name_terms
         found += [_join_terms(base, index) for index in range(len(terms) - 1)]
-        if len(terms) + bool(base.subcategories) > 1 and not (
-            base.is_street_only or base.street_terms
-        ):
+        has_name_or_kind = bool(base.subcategories) or len(terms) > 1
+        is_place = not base.is_street_only and not base.street_terms
+        if has_name_or_kind and is_place and terms and _is_distinctive(terms[-1]):
             found.append(_split_street(base, len(terms) - 1))
         for index, term in enumerate(terms):
             relaxed = _ignore_term(base, term)
@@ -86,7 +88,7 @@ def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
             if is_required and not is_street_name and any(map(_is_distinctive, relaxed.name_terms)):
                 is_one_word = sum(not other.is_generic for other in relaxed.name_terms) == 1
                 found.append(replace(relaxed, requires_whole_name=is_one_word))
-    return _select_cheapest(found)
+    return [replace(option, is_relaxed=True) for option in _select_cheapest(found)]
 
 
 def _extract_house_number(base: Interpretation) -> Iterator[Interpretation]:

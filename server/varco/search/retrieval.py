@@ -14,9 +14,9 @@ from varco.search.tsquery import match_all, match_any, match_any_key, match_key_
 WHOLE_NAME_ROW_LIMIT = 5
 WORD_ROW_LIMIT = 12
 # The (level, side length) of each square of cells, from the smallest; each contains the last.
-PROXIMITY_SQUARES = ((0, 2), (1, 2), (2, 2), (3, 2))
-# The last reaches about 20 km from the town's centre, which covers a large municipality.
-TOWN_SQUARES = ((0, 2), (1, 2), (2, 3))
+WIDENING_SQUARES = ((0, 2), (1, 2), (2, 2), (3, 2))
+# The last reaches about 20 km from its centre, which covers a large municipality.
+LOCAL_SQUARES = ((0, 2), (1, 2), (2, 3))
 MIN_STREET_PREFIX_LENGTH = 3
 # The index is asked for the longest words only; ranking checks the others.
 MAX_CLAUSE_COUNT = 5
@@ -78,11 +78,9 @@ def _build_lookup(request: Request, proximity: Coordinates | None) -> Lookup:
     tsquery = match_all([name_clause, *_list_filters(interpretation)])
     if origin is None:
         return Lookup(tsquery, origin, row_limit)
-    if interpretation.town:
-        return Lookup(tsquery, origin, row_limit, _list_areas(origin, TOWN_SQUARES))
-    return Lookup(
-        tsquery, origin, row_limit, [*_list_areas(origin, PROXIMITY_SQUARES), WHOLE_WORLD]
-    )
+    if interpretation.town or interpretation.is_relaxed:
+        return Lookup(tsquery, origin, row_limit, _list_areas(origin, LOCAL_SQUARES))
+    return Lookup(tsquery, origin, row_limit, [*_list_areas(origin, WIDENING_SQUARES), WHOLE_WORLD])
 
 
 def _list_areas(origin: Coordinates, squares: Iterable[tuple[int, int]]) -> list[str]:
@@ -133,12 +131,12 @@ def _list_filters(interpretation: Interpretation) -> list[str]:
         filters.append(match_any_key(map(keys.format_type_key, interpretation.subcategories)))
     street_terms = interpretation.street_terms
     for term in [term for term in street_terms if not term.is_generic] or street_terms[:1]:
-        if (
-            term.is_last
-            and len(term.word_costs) == 1
-            and len(term.text) >= MIN_STREET_PREFIX_LENGTH
-        ):
-            filters.append(match_key_prefix(keys.format_street_key(term.text)))
-        else:
-            filters.append(match_any_key(map(keys.format_street_key, term.word_costs)))
+        # The index has no prefix keys for streets, and GIN reads a short prefix's postings in full.
+        is_prefix = (
+            term.is_last and not term.is_generic and len(term.text) >= MIN_STREET_PREFIX_LENGTH
+        )
+        options = [match_key_prefix(keys.format_street_key(term.text))] if is_prefix else []
+        filters.append(
+            match_any([*options, match_any_key(map(keys.format_street_key, term.word_costs))])
+        )
     return filters
