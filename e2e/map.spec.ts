@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import type {PlaceOptions} from './support/backend';
 import {expect, test} from './support/fixtures';
@@ -20,6 +20,23 @@ function getButton(page: Page, name: string | RegExp) {
 
 function getRows(page: Page) {
   return page.getByRole('region').getByRole('button', {name: /reviews?\b/});
+}
+
+function buildStreetOfCafes(placeCount: number): PlaceOptions[] {
+  return Array.from({length: placeCount}, (_, index) => ({
+    eastMeters: 0,
+    northMeters: 10 + index * 8,
+  }));
+}
+
+/** The list mounts a row only when it comes near the screen. */
+async function scrollListTo(control: Locator) {
+  const {mouse} = control.page();
+  await expect(async () => {
+    await mouse.move(200, 600);
+    await mouse.wheel(0, 300);
+    await expect(control).toBeInViewport({timeout: 300});
+  }).toPass({intervals: [0], timeout: 20_000});
 }
 
 async function readZoom(phone: Phone) {
@@ -174,25 +191,33 @@ test('the list pages through every place of the viewport', async ({
   phone,
   backend,
 }) => {
-  const places = await backend.createPlaces(
-    Array.from({length: 25}, (_, index) => ({
-      eastMeters: 0,
-      northMeters: 10 + index * 8,
-    })),
-  );
+  const places = await backend.createPlaces(buildStreetOfCafes(25));
   await phone.launch({near: places[0]});
 
   await getButton(page, 'List 25 places').tap();
   await expect(getRows(page).first()).toContainText('Caffè Prova 1');
+  await scrollListTo(getButton(page, 'Show more'));
   await getButton(page, 'Show more').tap();
 
-  await expect(async () => {
-    await page.mouse.move(200, 600);
-    await page.mouse.wheel(0, 2000);
-    await expect(getButton(page, /^Caffè Prova 25,/)).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass({timeout: 10_000});
+  await scrollListTo(getButton(page, /^Caffè Prova 25,/));
+  await expect(getButton(page, 'Show more')).toHaveCount(0);
+});
+
+test('the list reopens on the row whose card was closed', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const places = await backend.createPlaces(buildStreetOfCafes(20));
+  await phone.launch({near: places[0]});
+  await getButton(page, 'List 20 places').tap();
+  const row = getButton(page, /^Caffè Prova 16,/);
+  await scrollListTo(row);
+
+  await row.tap();
+  await getButton(page, 'Close card').tap();
+
+  await expect(row).toBeInViewport();
 });
 
 test('keyboard only: the list opens a card, and the focus returns to the List button', async ({

@@ -8,6 +8,7 @@ import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -45,6 +46,8 @@ interface BottomPanelProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Omit for a panel that is always expanded. */
   peek?: Peek;
+  /** Fires when the panel has slid in. Until then, its list cannot scroll. */
+  onOpen?: () => void;
   onClose: () => void;
 }
 
@@ -65,6 +68,7 @@ export function BottomPanel({
   header,
   footer,
   peek,
+  onOpen,
   onClose,
   children,
 }: BottomPanelProps) {
@@ -103,12 +107,16 @@ export function BottomPanel({
     }
   }, [onHeightChange, isMeasured, peekHeight]);
 
+  const handleOpen = useEffectEvent(() => {
+    moveFocus(headerRef.current);
+    onOpen?.();
+  });
   useEffect(() => {
     if (!hasOpened) {
       return;
     }
     // The sheet reports its index one frame before it is drawn there.
-    const frameId = requestAnimationFrame(() => moveFocus(headerRef.current));
+    const frameId = requestAnimationFrame(() => handleOpen());
     return () => cancelAnimationFrame(frameId);
   }, [hasOpened]);
 

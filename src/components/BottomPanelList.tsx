@@ -1,9 +1,16 @@
 import {useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {Ref} from 'react';
 import {View} from 'react-native';
 
 /** A list inside a `BottomPanel`. Dragging down from its top moves the panel. */
-export function BottomPanelList<Item>(props: FlashListProps<Item>) {
+export function BottomPanelList<Item>(
+  props: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>},
+) {
   const ScrollComponent = useBottomSheetScrollableCreator();
   // Without a bounded height, FlashList renders every row and reaches its end on mount.
   return (

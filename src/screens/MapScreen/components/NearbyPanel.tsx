@@ -1,6 +1,7 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -53,10 +54,15 @@ export function NearbyPanel({
   const {t} = useTranslation(['map', 'common']);
   const insets = useSafeAreaInsets();
   const {query, places, isLoading} = rows;
-  const lastOpenedIndex = places.findIndex(
-    ({id}) => id === list.lastOpenedPlaceId,
-  );
+  const listRef = useRef<FlashListRef<PlaceSummary>>(null);
   useAnnouncement(places.length > 0 ? title : undefined);
+
+  function scrollToLastOpenedRow() {
+    const index = places.findIndex(({id}) => id === list.lastOpenedPlaceId);
+    if (index > 0) {
+      void listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+    }
+  }
 
   function renderEmptyList() {
     if (isLoading) {
@@ -76,6 +82,7 @@ export function NearbyPanel({
     <BottomPanel
       label={title}
       topInset={topInset}
+      onOpen={scrollToLastOpenedRow}
       onClose={onClose}
       header={
         <View className="flex-row items-center pb-1 pl-gutter pr-2 pt-2">
@@ -89,10 +96,10 @@ export function NearbyPanel({
         </View>
       }>
       <BottomPanelList
+        ref={listRef}
         data={places}
         keyExtractor={place => place.id}
         renderItem={({item}) => renderRow(item)}
-        initialScrollIndex={lastOpenedIndex > 0 ? lastOpenedIndex : undefined}
         maintainVisibleContentPosition={{disabled: true}}
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={
