@@ -141,6 +141,27 @@ test('reviews page 20 at a time with no gap or repeat while a new one arrives', 
   await expect(getReview(3)).toHaveCount(1);
 });
 
+test('an expanded card is still open after a visit to Hidden authors', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  const place = await backend.createPlace();
+  await backend.createReview(place, {text: 'Level all the way.'});
+  await phone.launch({near: place, placeId: place.id});
+  await getButton(page, /^Expand/).tap();
+  await getButton(page, 'Options for the review by Alessia').tap();
+  await getButton(page, 'Hide this author').tap();
+  await getButton(page, 'Hide author').tap();
+
+  await getButton(page, 'Manage hidden authors').tap();
+  await getButton(page, 'Show again: Alessia').tap();
+  await getButton(page, 'Back').tap();
+
+  await expect(getButton(page, 'Collapse card')).toBeInViewport();
+  await expect(page.getByText('Level all the way.')).toBeVisible();
+});
+
 test('a card opens offline after a restart', async ({page, phone, backend}) => {
   const place = await backend.createPlace();
   await backend.createReviews(place, [4, 4], {toilet: 'yes'});
