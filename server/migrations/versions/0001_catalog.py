@@ -93,6 +93,7 @@ def _create_place_table() -> None:
     for name, condition in (
         ("ix_catalog_place_mercator", "is_listed"),
         ("ix_catalog_place_filtered_mercator", "is_listed AND filter_mask > 0"),
+        ("ix_catalog_place_badge_mercator", "is_listed AND has_badge"),
     ):
         op.create_index(
             name,

@@ -35,6 +35,10 @@ def derive_place_id(provider_place_id: str) -> uuid.UUID:
     return uuid.uuid5(uuid.NAMESPACE_URL, provider_place_id)
 
 
+def _build_map_index(name: str, condition: str) -> Index:
+    return Index(name, "mercator", postgresql_using="gist", postgresql_where=text(condition))
+
+
 class CatalogRegion(Base):
     __tablename__ = "catalog_region"
 
@@ -46,19 +50,10 @@ class CatalogRegion(Base):
 class CatalogPlace(Base):
     __tablename__ = "catalog_place"
     __table_args__ = (
-        Index(
-            "ix_catalog_place_mercator",
-            "mercator",
-            postgresql_using="gist",
-            postgresql_where=text("is_listed"),
-        ),
-        # Most places pass no feature or badge filter, so filtered queries skip them here.
-        Index(
-            "ix_catalog_place_filtered_mercator",
-            "mercator",
-            postgresql_using="gist",
-            postgresql_where=text("is_listed AND filter_mask > 0"),
-        ),
+        _build_map_index("ix_catalog_place_mercator", "is_listed"),
+        # Filtered queries skip the places that have no confirmed feature, or no badge.
+        _build_map_index("ix_catalog_place_filtered_mercator", "is_listed AND filter_mask > 0"),
+        _build_map_index("ix_catalog_place_badge_mercator", "is_listed AND has_badge"),
     )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)

@@ -105,10 +105,9 @@ class OsmReader:
             if not points:
                 continue
             if way_id in member_lines:
-                is_line = len(points) > 1
-                member_lines[way_id] = (
-                    shapely.LineString(points) if is_line else shapely.Point(*points)
-                )
+                member_lines[way_id] = _build_line(points)
+            if not tags:
+                continue
             is_area = len(points) > 3 and points[0] == points[-1] and "highway" not in tags
             area = shapely.polygons(points) if is_area else None
             lat, lng = _find_inner_point(area) if area else _find_middle_point(points)
@@ -117,11 +116,10 @@ class OsmReader:
 
     def _read_points(self, way: osmium.osm.Way) -> Points:
         try:
-            points: Points = orjson.loads(self._geojson_factory.create_linestring(way))[
-                "coordinates"
-            ]
+            geojson = self._geojson_factory.create_linestring(way)
         except (osmium.InvalidLocationError, RuntimeError):
             return self._list_located_points(way)
+        points: Points = orjson.loads(geojson)["coordinates"]
         return points
 
     def _list_located_points(self, way: osmium.osm.Way) -> Points:
@@ -198,6 +196,10 @@ def _match_any(*filters: Any) -> Any:
 def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
     # The count avoids the iterator's final C++ exception, which costs more than all the tags.
     return dict(islice(osm_object.tags, len(osm_object.tags)))
+
+
+def _build_line(points: Points) -> shapely.Geometry:
+    return shapely.LineString(points) if len(points) > 1 else shapely.Point(points[0])
 
 
 def _assemble_relation(relation: Relation, parts: Sequence[shapely.Geometry]) -> OsmObject:

@@ -52,8 +52,8 @@ ANALYZE parsed_place (id, name), staged_segment (street_name);
 REMOVE_DUPLICATES_SQL = f"""
 WITH pair AS (
     SELECT node.id AS node_id, area.id AS area_id,
-           node.id IN (SELECT id FROM place) AS is_node_reviewed,
-           area.id IN (SELECT id FROM place) AS is_area_reviewed
+           EXISTS (SELECT FROM place WHERE id = node.id) AS is_node_reviewed,
+           EXISTS (SELECT FROM place WHERE id = area.id) AS is_area_reviewed
     FROM parsed_place AS area, LATERAL (
         SELECT id FROM parsed_place AS node
         WHERE node.position <@ box(

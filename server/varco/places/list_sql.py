@@ -23,8 +23,11 @@ FILTER_SQL = """
     AND (:has_any_category OR category = ANY (CAST(:categories AS text[])))
 """
 
-# The listed places that pass the filter in `area`, a column of type box.
-PLACE_IN_AREA_SQL = f"is_listed AND mercator <@ area AND {FILTER_SQL}"
+# The listed places that pass the filter in `area`, a column of type box. The mask implies
+# `has_badge` too, which has a partial index of its own.
+PLACE_IN_AREA_SQL = f"""
+    is_listed AND mercator <@ area AND (has_badge OR NOT :is_badge_required) AND {FILTER_SQL}
+"""
 
 
 class PlaceFilter(NamedTuple):
@@ -35,9 +38,10 @@ class PlaceFilter(NamedTuple):
     has_badge: bool = False
 
     def build_parameters(self) -> dict[str, object]:
-        """Return the parameters of FILTER_SQL."""
+        """Return the parameters of PLACE_IN_AREA_SQL."""
         return {
             "filter_mask": build_filter_mask(self.features, self.has_badge),
+            "is_badge_required": self.has_badge,
             "has_any_category": not self.categories,
             "categories": sorted({category.value for category in self.categories}),
         }
