@@ -73,13 +73,13 @@ describe('the code step', () => {
   });
 
   it('stores the token', async () => {
+    startReviewServer();
     const {adapters} = await reachCodeStep();
 
     await submitCode(200, {token: 'new-token', user: buildUser()});
 
-    await waitFor(async () =>
-      expect(await adapters.tokenStorage.getToken()).toBe('new-token'),
-    );
+    await screen.findByText('How accessible was it?');
+    expect(await adapters.tokenStorage.getToken()).toBe('new-token');
   });
 
   it('sends a new code on request', async () => {
