@@ -59,7 +59,6 @@ function PlaceToReviewRow({place}: {place: PlaceSummary}) {
       }
       trailing={
         <IconButton
-          variant="muted"
           icon={Pencil}
           color="primary"
           label={t('action', {name})}

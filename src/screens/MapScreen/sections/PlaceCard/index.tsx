@@ -39,7 +39,10 @@ export function PlaceCard({
   const cacheCard = useSetAtom(cacheCardAtom);
   const query = usePlaceQuery(placeId);
   const place = query.data;
-  const knownPlace = place ?? summary;
+  // Until the request ends, `place` is a stored copy, which is usually older than the pin.
+  const knownPlace = query.isFetchedAfterMount
+    ? (place ?? summary)
+    : (summary ?? place);
 
   useEffect(() => {
     if (place) {
