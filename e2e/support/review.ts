@@ -4,6 +4,8 @@ import path from 'node:path';
 import type {ReportPage, Review} from '@/api/generated/model';
 
 import type {Backend, Member} from './backend';
+import {getButton} from './card';
+import type {Phone} from './phone';
 
 export const PHOTO_PATH = path.resolve(__dirname, '../assets/entrance.jpg');
 
@@ -79,4 +81,23 @@ export async function exhaustDailyLimit(
   for (const place of places) {
     await backend.createReview(place, {}, member);
   }
+}
+
+export const REVIEW_TEXT = 'Level from the pavement, with room to turn.';
+
+export function getTextField(page: Page) {
+  return page.getByRole('textbox', {name: 'Anything else? (optional)'});
+}
+
+export async function openCardAsMember(phone: Phone, backend: Backend) {
+  const place = await backend.createPlace();
+  const member = await backend.createMember();
+  await phone.launch({member, near: place, placeId: place.id});
+  return {place, member};
+}
+
+export async function fillReview(page: Page, score: number) {
+  await getButton(page, 'Write review').tap();
+  await getScoreOption(page, score).tap();
+  await getTextField(page).fill(REVIEW_TEXT);
 }
