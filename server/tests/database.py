@@ -1,6 +1,8 @@
 """Test databases, on the server that DATABASE_URL names."""
 
 import os
+import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 from sqlalchemy import text
@@ -8,6 +10,8 @@ from sqlalchemy_utils import create_database, database_exists, drop_database
 
 from dev.server.settings import get_database_url
 from varco.extensions import Base, db
+
+LOCK_TIMEOUT_SECONDS = 60
 
 
 @contextmanager
@@ -28,3 +32,29 @@ def delete_all_rows():
     db.session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
     db.session.commit()
     db.session.expunge_all()
+
+
+def wait_for_lock():
+    """Return once another connection waits for a lock that this session holds."""
+    statement = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
+    )
+    deadline = time.monotonic() + LOCK_TIMEOUT_SECONDS
+    while not db.session.scalar(statement):
+        assert time.monotonic() < deadline, "No connection waited for a lock"
+
+
+def commit_while_blocking(app, function):
+    """Call `function` in a thread, commit once it waits for this session, and return its result."""
+
+    def call_in_context():
+        with app.app_context():
+            return function()
+
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(call_in_context)
+        try:
+            wait_for_lock()
+        finally:
+            db.session.commit()
+        return future.result(LOCK_TIMEOUT_SECONDS)

@@ -32,18 +32,16 @@ def upgrade() -> None:
     )
     op.create_table(
         "notification",
-        sa.Column("id", sa.Uuid, primary_key=True, server_default=sa.func.gen_random_uuid()),
-        _create_owner_column("user_id", "user_profile.id", nullable=False),
+        sa.Column("id", sa.Uuid, nullable=False, server_default=sa.func.gen_random_uuid()),
+        sa.Column("user_id", sa.Uuid, nullable=False),
         sa.Column("type", sa.String(32), nullable=False),
-        _create_owner_column("place_id", "place.id"),
+        sa.Column("place_id", sa.Uuid),
         sa.Column("body", sa.Text, nullable=False),
-        sa.Column("deduplication_key", sa.Text),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("pushed_at", sa.DateTime(timezone=True)),
         sa.Column("read_at", sa.DateTime(timezone=True)),
-        sa.UniqueConstraint("deduplication_key", "user_id"),
+        sa.PrimaryKeyConstraint("user_id", "sent_at", "id"),
     )
-    op.create_index("ix_notification_list", "notification", ["user_id", "sent_at", "id"])
     op.create_index(
         "ix_notification_pending",
         "notification",

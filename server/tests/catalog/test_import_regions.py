@@ -3,13 +3,13 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.catalog.extract_builder import CAFE, find_place, list_values
+from tests.database import wait_for_lock
 from tests.factories import build_review_body, create_auth_headers, create_review, create_reviews
 from tests.places.map_support import (
     WORLD,
     assert_cells_equal_recount,
     count_places,
     read_wide_boxes_from_cells,
-    wait_for_lock,
 )
 from varco.catalog import service
 from varco.catalog.models import CatalogHouseNumber, CatalogPlace, CatalogRegion, CatalogStreet

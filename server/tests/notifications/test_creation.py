@@ -60,6 +60,26 @@ class TestPlaceUpdate:
 
         assert len(list_notifications()) == expected_count
 
+    def test_limit_holds_after_the_first_review_of_the_day_is_deleted(
+        self, client, clock, place, list_notifications
+    ):
+        clock.shift(timedelta(days=1))
+        other_review = create_review(place)
+        client.delete(
+            f"/reviews/{other_review.id}", headers=create_auth_headers(other_review.author)
+        )
+
+        post_review(client, place)
+
+        assert len(list_notifications()) == 1
+
+    def test_reviews_on_a_later_day_notify_once(self, clock, place, list_notifications):
+        clock.shift(timedelta(days=1))
+
+        create_reviews(place, [4, 4])
+
+        assert len(list_notifications()) == 1
+
     def test_limit_is_per_place(self, client, member, place, list_notifications):
         other_place = create_catalog_place()
         create_review(other_place, member)

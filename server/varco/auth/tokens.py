@@ -5,12 +5,15 @@ from uuid import UUID
 
 import jwt
 from flask import current_app
+from sqlalchemy import select
 
 from varco.auth.models import AuthSession
 from varco.clock import get_current_time
+from varco.errors import UnauthorizedError
 from varco.extensions import db
 from varco.transactions import commit_transaction
 from varco.users.models import User
+from varco.users.service import lock_user
 
 ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=180)
@@ -33,6 +36,14 @@ def find_session(token: str) -> AuthSession | None:
         return None
     session = db.session.get(AuthSession, UUID(claims["jti"]))
     return session if session and session.user.suspended_at is None else None
+
+
+def lock_session(session: AuthSession) -> None:
+    """Keep `session` until the commit, and refuse the request if it was revoked meanwhile."""
+    lock_user(session.user)
+    statement = select(AuthSession.id).where(AuthSession.id == session.id).with_for_update()
+    if db.session.scalar(statement) is None:
+        raise UnauthorizedError
 
 
 def _load_key() -> jwt.Key:

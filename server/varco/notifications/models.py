@@ -2,13 +2,12 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, select, text
+from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, func, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from varco.auth.models import AuthSession
 from varco.catalog.models import CatalogPlace
 from varco.extensions import Base
-from varco.places.models import Place
 from varco.users.models import User
 
 
@@ -50,20 +49,23 @@ class DeviceToken(Base):
 
 
 class Notification(Base):
+    """One review can write thousands of these, so the table has two indexes and no foreign key.
+
+    `delete_account` deletes a member's rows, and a reviewed place is never deleted.
+    """
+
     __tablename__ = "notification"
     __table_args__ = (
-        UniqueConstraint("deduplication_key", "user_id"),
-        Index("ix_notification_list", "user_id", "sent_at", "id"),
+        # In the order of a member's list.
+        PrimaryKeyConstraint("user_id", "sent_at", "id"),
         Index("ix_notification_pending", "sent_at", postgresql_where=text("pushed_at IS NULL")),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
-    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
+    user_id: Mapped[UUID]
     type: Mapped[NotificationType]
-    place_id: Mapped[UUID | None] = mapped_column(ForeignKey(Place.id, ondelete="CASCADE"))
+    place_id: Mapped[UUID | None] = mapped_column()
     body: Mapped[str]
-    # A member gets at most one notification per key. NULL sets no limit.
-    deduplication_key: Mapped[str | None]
     # When the notification entered the member's list.
     sent_at: Mapped[datetime]
     # When the push gateway accepted it.

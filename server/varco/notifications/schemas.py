@@ -23,7 +23,7 @@ class NotificationSchema(ResponseSchema):
     type = EnumField(NotificationType)
     place_id = fields.UUID(allow_none=True)
     place_name = fields.String(allow_none=True)
-    body = fields.String(metadata={"description": "In the language of the member's last sign-in."})
+    body = fields.String(metadata={"description": "In the member's `locale` at that time."})
     sent_at = fields.DateTime()
     read_at = fields.DateTime(allow_none=True)
 

@@ -1,35 +1,26 @@
-"""Notification preferences, devices, and the creation and reading of notifications."""
+"""Notification preferences, devices, and the list of notifications."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import UTC, datetime, time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, case, exists, func, literal, select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from varco.auth.models import AuthSession
+from varco.auth.tokens import lock_session
 from varco.clock import get_current_time
 from varco.extensions import db
-from varco.notifications.bodies import format_body
 from varco.notifications.models import (
     DevicePlatform,
     DeviceToken,
     Notification,
     NotificationPrefs,
-    NotificationType,
 )
 from varco.pagination import fetch_page
-from varco.places.models import Place
-from varco.reviews.models import Review, ReviewStatus
 from varco.transactions import commit_transaction
-from varco.users.models import Locale, User
-
-PREFERENCE_COLUMNS = {
-    NotificationType.PLACE_UPDATE: NotificationPrefs.place_updates,
-    NotificationType.BADGE_AWARDED: NotificationPrefs.badge_awarded,
-    NotificationType.REMINDER: NotificationPrefs.monthly_reminder,
-}
+from varco.users.models import User
+from varco.users.service import lock_user
 
 
 @dataclass(frozen=True)
@@ -46,6 +37,7 @@ def get_prefs(user: User) -> NotificationPrefs:
 
 
 def update_prefs(user: User, values: dict[str, bool]) -> NotificationPrefs:
+    lock_user(user)
     prefs = db.session.scalars(
         insert(NotificationPrefs)
         .values(user_id=user.id, **values)
@@ -57,6 +49,7 @@ def update_prefs(user: User, values: dict[str, bool]) -> NotificationPrefs:
 
 
 def register_device(session: AuthSession, token: str, platform: DevicePlatform) -> None:
+    lock_session(session)
     values = {"token": token, "platform": platform, "updated_at": get_current_time()}
     db.session.execute(
         insert(DeviceToken)
@@ -86,68 +79,3 @@ def mark_notifications_read(user: User, notification_ids: list[UUID] | None) -> 
         statement = statement.where(Notification.id.in_(notification_ids))
     db.session.execute(statement.values(read_at=get_current_time()))
     commit_transaction()
-
-
-def create_place_update_notifications(place: Place, author_id: UUID) -> None:
-    """Notify the other reviewers of `place`, at most once per UTC day. The caller commits."""
-    day_start = datetime.combine(get_current_time().date(), time.min, UTC)
-    key = f"{NotificationType.PLACE_UPDATE}:{place.id}:{day_start.date()}"
-    review_conditions = [Review.user_id != author_id]
-    if db.session.scalar(select(exists().where(Notification.deduplication_key == key))):
-        # Today's first review already notified every reviewer from earlier days.
-        review_conditions.append(Review.created_at >= day_start)
-    is_recipient = _is_reviewer(place, *review_conditions)
-    _insert_notifications(NotificationType.PLACE_UPDATE, is_recipient, place, key)
-
-
-def create_badge_notifications(place: Place) -> None:
-    """Notify every reviewer of `place` that it gained the badge. The caller commits."""
-    _insert_notifications(NotificationType.BADGE_AWARDED, _is_reviewer(place), place, None)
-
-
-def create_monthly_reminders() -> None:
-    """Remind each member who joined before this month, once per month. The caller commits."""
-    month_start = datetime.combine(get_current_time().date().replace(day=1), time.min, UTC)
-    key = f"{NotificationType.REMINDER}:{month_start:%Y-%m}"
-    _insert_notifications(NotificationType.REMINDER, User.created_at < month_start, None, key)
-
-
-def _is_reviewer(place: Place, *review_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    return User.id.in_(
-        select(Review.user_id).where(
-            Review.place_id == place.id, Review.status != ReviewStatus.REMOVED, *review_conditions
-        )
-    )
-
-
-def _insert_notifications(
-    notification_type: NotificationType,
-    is_recipient: ColumnElement[bool],
-    place: Place | None,
-    deduplication_key: str | None,
-) -> None:
-    """Insert one row per recipient whose preference for `notification_type` is on."""
-    place_id, place_name = (place.id, place.name) if place else (None, None)
-    bodies = {locale: format_body(notification_type, locale, place_name) for locale in Locale}
-    values = {
-        "user_id": User.id,
-        "type": literal(notification_type.value),
-        "place_id": literal(place_id, Uuid),
-        "body": case(*((User.locale == locale, body) for locale, body in bodies.items())),
-        "deduplication_key": literal(deduplication_key, Text),
-        "sent_at": literal(get_current_time()),
-    }
-    recipients = (
-        select(*values.values())
-        .outerjoin(NotificationPrefs, NotificationPrefs.user_id == User.id)
-        .where(
-            is_recipient,
-            User.suspended_at.is_(None),
-            PREFERENCE_COLUMNS[notification_type].is_not(False),
-        )
-        # Skips an account that is being deleted, whose row would violate the foreign key.
-        .with_for_update(of=User, read=True, key_share=True)
-    )
-    db.session.execute(
-        insert(Notification).from_select(list(values), recipients).on_conflict_do_nothing()
-    )

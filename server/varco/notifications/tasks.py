@@ -8,14 +8,17 @@ from varco.adapters import get_adapters
 from varco.clock import get_current_time
 from varco.extensions import db
 from varco.jobs import enqueue_task
+from varco.notifications.creation import create_monthly_reminders
 from varco.notifications.gateway import PushError
 from varco.notifications.models import Notification
 from varco.notifications.schemas import NotificationSchema
-from varco.notifications.service import create_monthly_reminders
 from varco.places.schemas import PublicPlaceSchema
 from varco.places.service import get_place_card
 
 PUSH_BATCH_SIZE = 100
+
+NOTIFICATION_SCHEMA = NotificationSchema()
+PLACE_SCHEMA = PublicPlaceSchema()
 
 logger = logging.getLogger(__name__)
 
@@ -28,7 +31,7 @@ def enqueue_place_delivery(place_id: UUID) -> None:
 @shared_task
 def deliver_place_change(place_id: str) -> None:
     """Broadcast the current state of the place, then push the pending notifications."""
-    payload = PublicPlaceSchema().dump(get_place_card(UUID(place_id)))
+    payload = PLACE_SCHEMA.dump(get_place_card(UUID(place_id)))
     try:
         get_adapters().push_gateway.broadcast_place(payload)
     except PushError as error:
@@ -52,7 +55,6 @@ def send_monthly_reminders() -> None:
 def _push_pending_notifications() -> None:
     """Push each notification at least once. A crash before the commit repeats its batch."""
     gateway = get_adapters().push_gateway
-    schema = NotificationSchema()
     statement = (
         select(Notification)
         .where(Notification.pushed_at.is_(None))
@@ -64,7 +66,7 @@ def _push_pending_notifications() -> None:
         while notifications := db.session.scalars(statement).all():
             for notification in notifications:
                 if notification.read_at is None:
-                    gateway.send(notification.user_id, schema.dump(notification))
+                    gateway.send(notification.user_id, NOTIFICATION_SCHEMA.dump(notification))
                 notification.pushed_at = get_current_time()
             db.session.commit()
     except PushError as error:

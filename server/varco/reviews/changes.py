@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from varco.errors import ConflictError, ErrorCode, NotFoundError
 from varco.extensions import db
-from varco.notifications.service import create_badge_notifications
+from varco.notifications.creation import create_badge_notifications
 from varco.notifications.tasks import enqueue_place_delivery
 from varco.places.aggregates import lock_place, recompute_place, update_badge
 from varco.places.models import Place

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 from varco.clock import get_current_time
 from varco.errors import ConflictError, ErrorCode, FieldError, ForbiddenError
 from varco.extensions import db
-from varco.notifications.service import create_place_update_notifications
+from varco.notifications.creation import create_place_update_notifications
 from varco.pagination import Page, fetch_page
 from varco.photos.tasks import enqueue_photo_cleanup
 from varco.places.aggregates import add_review, lock_place, subtract_review
