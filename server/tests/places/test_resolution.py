@@ -130,6 +130,7 @@ def test_wheelchair_tag_gives_the_entrance(wheelchair, expected_answer):
         (Subcategory.PUBLIC_TOILET, "yes", None, "yes"),
         (Subcategory.PUBLIC_TOILET, "limited", None, "no"),
         (Subcategory.PUBLIC_TOILET, "yes", "no", "no"),
+        (Subcategory.PUBLIC_TOILET, "yes", "bad", "unknown"),
     ],
 )
 def test_tags_give_the_toilet(subcategory, wheelchair, toilets_wheelchair, expected_answer):

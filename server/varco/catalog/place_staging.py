@@ -21,10 +21,20 @@ PARSED_COLUMNS = (
     *PlaceColumns._fields,
 )
 
-# The remaining object of a duplicate pair takes the values that only the other one has.
+
+def _build_inherited_value(column_name: str) -> str:
+    """Return the SQL of a duplicate pair's value: the remaining object's, if it has one."""
+    values = f"remaining.{column_name}, removed.{column_name}"
+    if column_name not in ("osm_wheelchair", "osm_toilets_wheelchair"):
+        return f"coalesce({values})"
+    # A wrong yes costs more than a wrong no, so the more restrictive answer wins.
+    return f"""CASE WHEN 'no' IN ({values}) THEN 'no'
+                    WHEN 'limited' IN ({values}) THEN 'limited'
+                    ELSE coalesce({values}) END"""
+
+
 INHERIT_VALUES_SQL = ", ".join(
-    f"{name} = coalesce(remaining.{name}, removed.{name})"
-    for name in ("street_address", *PlaceColumns._fields)
+    f"{name} = {_build_inherited_value(name)}" for name in ("street_address", *PlaceColumns._fields)
 )
 
 # `position` and `outline` are in Mercator metres; `scale` is Mercator metres per metre.

@@ -41,17 +41,14 @@ def derive_chip_status(yes_count: int, no_count: int) -> ChipStatus:
 
 
 def read_osm_answer(catalog_place: CatalogPlace, feature: Feature) -> DatedAnswer:
-    wheelchair_answer = ANSWERS_BY_OSM_VALUE.get(catalog_place.osm_wheelchair, Answer.UNKNOWN)
-    answer = Answer.UNKNOWN
+    value = None
     if feature is Feature.STEP_FREE:
-        answer = wheelchair_answer
+        value = catalog_place.osm_wheelchair
     elif feature is Feature.TOILET:
-        is_public_toilet = catalog_place.subcategory is Subcategory.PUBLIC_TOILET
-        answer = ANSWERS_BY_OSM_VALUE.get(
-            catalog_place.osm_toilets_wheelchair,
-            wheelchair_answer if is_public_toilet else Answer.UNKNOWN,
-        )
-    return DatedAnswer(answer, catalog_place.osm_date)
+        value = catalog_place.osm_toilets_wheelchair
+        if value is None and catalog_place.subcategory is Subcategory.PUBLIC_TOILET:
+            value = catalog_place.osm_wheelchair
+    return DatedAnswer(ANSWERS_BY_OSM_VALUE.get(value, Answer.UNKNOWN), catalog_place.osm_date)
 
 
 def resolve_answer(
