@@ -4,15 +4,14 @@ import gzip
 import osmium
 import pytest
 
-from dev.server.settings import build_dev_settings, get_database_url
 from tests.catalog.extract_builder import CAFE, list_values
-from tests.conftest import create_fake_adapters
-from tests.database import create_test_database
-from varco import create_app
 from varco.catalog.models import CatalogPlace, CatalogRegion
-from varco.extensions import db
 
 FILE_SUFFIXES = (".osm", ".osm.gz", ".osm.bz2", ".osm.pbf")
+OVERPASS_TIMEOUT = b"""<osm version="0.6">
+<node id="2" lat="45" lon="11"><tag k="amenity" v="toilets"/></node>
+<remark> runtime error: Query timed out </remark>
+</osm>"""
 
 
 @pytest.fixture
@@ -90,25 +89,11 @@ def test_region_option_names_the_region(extract, run_import):
     assert list_values(CatalogRegion.name) == ["Valle d'Aosta"]
 
 
-def import_into_database(database_url, extract):
-    app = create_app(build_dev_settings(database_url), create_fake_adapters(extract.directory))
-    with app.app_context():
-        result = app.test_cli_runner().invoke(args=["catalog", "import", str(extract.write())])
-        db.engine.dispose()
-    return result
+def test_prints_count_of_ways_without_nodes(extract, run_import):
+    extract.add_node(CAFE)
+    extract.add_way(CAFE, ["n998", "n999"])
 
-
-def test_unmigrated_database_is_one_line(extract):
-    with create_test_database("unmigrated") as database_url:
-        [line] = import_into_database(database_url, extract).output.splitlines()
-
-    assert "flask db upgrade" in line
-
-
-def test_missing_database_is_one_line(extract):
-    [line] = import_into_database(get_database_url("_missing"), extract).output.splitlines()
-
-    assert "DATABASE_URL" in line
+    assert "lacks their nodes: 1" in run_import(extract.write()).stderr
 
 
 @pytest.mark.usefixtures("imported_cafe")
@@ -136,6 +121,7 @@ class TestRefusal:
             ("town.osm", b'<osm version="0.6"><node id="1" lat="x"/></osm>', "not a complete"),
             ("town.osm", b'<osm version="0.6"/>', "contains no places"),
             ("town.osm", b'<osmChange version="0.6"/>', "change or history file"),
+            ("town.osm", OVERPASS_TIMEOUT, "Overpass result: runtime error: Query timed out"),
         ],
     )
     def test_bad_content(self, run_import, tmp_path, file_name, content, expected_text):

@@ -151,6 +151,16 @@ def test_objects_without_any_position_are_skipped(extract):
     assert extract.run_import().place_count == 0
 
 
+@pytest.mark.parametrize("attributes", [{"action": "delete"}, {"visible": "false"}])
+def test_object_deleted_in_an_editor_is_skipped(extract, attributes):
+    extract.add_node(CAFE)
+    extract.add_node(CAFE | {"name": "Caffè Luna"}, **attributes)
+
+    extract.run_import()
+
+    assert list_values(CatalogPlace.name) == ["Caffè Aurora"]
+
+
 def test_ways_may_precede_their_nodes(extract):
     way = extract.add_square(CAFE, north=100)
     extract.root[:] = reversed(extract.root)
@@ -197,6 +207,22 @@ def test_remaining_node_inherits_tags_of_its_area(extract):
     extract.run_import()
 
     assert (find_place(node).osm_wheelchair, find_place(node).phone) == ("no", "2")
+
+
+@pytest.mark.parametrize("key", ["wheelchair", "toilets:wheelchair"])
+@pytest.mark.parametrize(
+    ("node_value", "area_value", "expected_value"),
+    [("yes", "no", "no"), ("yes", "limited", "limited"), ("no", "limited", "no")],
+)
+def test_duplicates_that_disagree_keep_the_more_restrictive_answer(
+    extract, key, node_value, area_value, expected_value
+):
+    extract.add_square(CAFE | {key: area_value})
+    node = extract.add_node(CAFE | {key: node_value})
+
+    extract.run_import()
+
+    assert getattr(find_place(node), f"osm_{key.replace(':', '_')}") == expected_value
 
 
 def test_reviewed_area_wins_over_new_node(extract):

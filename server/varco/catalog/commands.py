@@ -3,12 +3,12 @@ from pathlib import Path
 
 import click
 from flask.cli import AppGroup
-from sqlalchemy.exc import OperationalError
 from tqdm import tqdm
 
 from varco.catalog.errors import CatalogImportError
 from varco.catalog.osm_reader import OsmObject
 from varco.catalog.service import ImportCounts, ImportProgress, import_catalog
+from varco.command_errors import report_command_errors
 
 cli = AppGroup("catalog", help="Manage the OpenStreetMap catalog.")
 
@@ -22,19 +22,17 @@ class TerminalProgress(ImportProgress):
     def start_step(self, description: str) -> None:
         click.echo(f"{description}...", err=True)
 
+    def report_skipped_ways(self, way_count: int) -> None:
+        click.echo(f"Ways skipped because the file lacks their nodes: {way_count:,}", err=True)
+
 
 @cli.command("import")
 @click.argument("file", type=click.Path(path_type=Path, readable=False))
 @click.option("--region", help="The region to replace. Default: the file's base name.")
 def import_extract(file: Path, region: str | None) -> None:
     """Import FILE, an OpenStreetMap extract (.osm.pbf, .osm, .osm.gz or .osm.bz2)."""
-    try:
+    with report_command_errors(CatalogImportError, OSError):
         counts = import_catalog(file, region, TerminalProgress())
-    except (CatalogImportError, OSError) as error:
-        raise click.ClickException(str(error)) from error
-    except OperationalError as error:
-        reason = str(error.orig).splitlines()[0]
-        raise click.ClickException(f"The database at DATABASE_URL failed: {reason}") from error
     click.echo(format_counts(counts))
 
 

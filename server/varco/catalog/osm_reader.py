@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from datetime import date
 from itertools import islice
+from operator import attrgetter
 from pathlib import Path
 from typing import Any, NamedTuple
 
@@ -13,8 +14,10 @@ from osmium.filter import GeoInterfaceFilter, IdFilter, InvertFilter, KeyFilter,
 from osmium.osm import NODE, RELATION, WAY
 
 from varco.catalog.errors import CatalogImportError
+from varco.catalog.xml_markup import check_no_overpass_error, find_deleted_provider_ids
 
 FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
+XML_SUFFIXES = (".osm", ".xml")
 # An object with none of these keys has no use in the catalog.
 RELEVANT_KEYS = ("name", "brand", "addr:housenumber")
 AREA_RELATION_TYPES = frozenset({"multipolygon", "boundary", "site", "building"})
@@ -52,6 +55,7 @@ class OsmReader:
     """Reads one object type per pass, so the file's objects may come in any order."""
 
     def __init__(self, path: Path, temporary_directory: Path) -> None:
+        self.skipped_way_count = 0
         self._path = path
         # Absolute, because libosmium downloads a path that starts with a URL scheme.
         self._file = osmium.io.File(path.absolute(), split_file_name(path)[1])
@@ -63,6 +67,14 @@ class OsmReader:
         self._location_handler.ignore_errors()
 
     def read_objects(self) -> Iterator[OsmObject]:
+        """Afterwards, `skipped_way_count` is the number of ways of which the file has no node."""
+        if self._path.suffix.lower() not in XML_SUFFIXES:
+            return self._read_all_types()
+        check_no_overpass_error(self._path)
+        deleted_ids = find_deleted_provider_ids(self._path)
+        return (item for item in self._read_all_types() if item.provider_id not in deleted_ids)
+
+    def _read_all_types(self) -> Iterator[OsmObject]:
         try:
             if osmium.FileProcessor(self._file).header.has_multiple_object_versions:
                 raise CatalogImportError(
@@ -84,14 +96,14 @@ class OsmReader:
                 f"(.osm.pbf, .osm, .osm.gz or .osm.bz2): {reason}"
             ) from error
 
-    def _iterate(self, entity: Any, *handlers: Any) -> Iterator[Any]:
+    def _iterate_objects(self, entity: Any, *handlers: Any) -> Iterator[Any]:
         with osmium.io.Reader(self._file, entity) as reader:
-            yield from osmium.OsmFileIterator(reader, *handlers)
+            yield from filter(attrgetter("visible"), osmium.OsmFileIterator(reader, *handlers))
 
     def _read_nodes(self) -> Iterator[OsmObject]:
         # GeoInterfaceFilter builds the tags and coordinates natively, at a third of the cost.
         handlers = (self._location_handler, _build_relevance_filter(), GeoInterfaceFilter())
-        for node in self._iterate(NODE, *handlers):
+        for node in self._iterate_objects(NODE, *handlers):
             feature = node.__geo_interface__
             tags = feature["properties"]
             lng, lat = feature["geometry"]["coordinates"]
@@ -100,9 +112,10 @@ class OsmReader:
     def _read_ways(self, member_lines: MemberLines) -> Iterator[OsmObject]:
         """Also fills in `member_lines`."""
         way_filter = _match_any(_build_relevance_filter(), IdFilter(member_lines))
-        for way in self._iterate(WAY, way_filter, self._location_handler):
+        for way in self._iterate_objects(WAY, way_filter, self._location_handler):
             way_id, tags, points = way.id, _read_tags(way), self._read_points(way)
             if not points:
+                self.skipped_way_count += 1
                 continue
             if way_id in member_lines:
                 member_lines[way_id] = _build_line(points)
@@ -143,7 +156,7 @@ class OsmReader:
                 yield _assemble_relation(relation, parts)
 
     def _read_area_relations(self) -> Iterator[Relation]:
-        for relation in self._iterate(RELATION, _build_relevance_filter()):
+        for relation in self._iterate_objects(RELATION, _build_relevance_filter()):
             tags = _read_tags(relation)
             if tags.get("type") not in AREA_RELATION_TYPES:
                 continue

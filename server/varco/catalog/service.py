@@ -7,7 +7,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
 
-from sqlalchemy import func, inspect
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from varco.catalog.address_loader import AddressCounts, load_addresses
@@ -53,6 +53,9 @@ class ImportProgress:
     def start_step(self, description: str) -> None:
         pass
 
+    def report_skipped_ways(self, way_count: int) -> None:
+        pass
+
 
 def import_catalog(
     path: Path, region_name: str | None = None, progress: ImportProgress | None = None
@@ -69,10 +72,12 @@ def import_catalog(
     _check_database()
     with _defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
         directory = Path(directory_name)
-        objects = OsmReader(path, directory).read_objects()
-        extract = Extract(progress.track_objects(objects), directory)
+        reader = OsmReader(path, directory)
+        extract = Extract(progress.track_objects(reader.read_objects()), directory)
         if extract.is_empty():
             raise CatalogImportError(f"{path} contains no places, streets, addresses or towns")
+        if reader.skipped_way_count:
+            progress.report_skipped_ways(reader.skipped_way_count)
         try:
             counts = _load_region(extract, region_name, progress.start_step)
             commit_transaction()
@@ -105,8 +110,8 @@ def _validate_file(path: Path) -> None:
 
 def _check_database() -> None:
     """Fail before reading the file, which takes minutes for a country."""
-    if not inspect(db.engine).has_table(CatalogRegion.__tablename__):
-        raise CatalogImportError("The database has no catalog tables; run `flask db upgrade` first")
+    with db.engine.connect() as connection:
+        connection.execute(select(CatalogRegion.id))
 
 
 def _load_region(

@@ -1,9 +1,7 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
-
 import click
 from flask.cli import AppGroup
 
+from varco.command_errors import report_command_errors
 from varco.errors import NotFoundError
 from varco.users import service
 from varco.users.models import Role
@@ -16,7 +14,7 @@ cli = AppGroup("users", help="Manage accounts.")
 @click.argument("role", type=click.Choice(Role, case_sensitive=False))
 def set_role(email: str, role: Role) -> None:
     """Make the account EMAIL a member or a moderator."""
-    with _report_unknown_account():
+    with report_command_errors(NotFoundError):
         service.set_role(email, role)
     click.echo(f"{email} is now a {role}")
 
@@ -25,7 +23,7 @@ def set_role(email: str, role: Role) -> None:
 @click.argument("email")
 def suspend_user(email: str) -> None:
     """Sign the account EMAIL out everywhere and refuse its sign-in."""
-    with _report_unknown_account():
+    with report_command_errors(NotFoundError):
         service.suspend_user(email)
     click.echo(f"{email} is suspended")
 
@@ -34,14 +32,6 @@ def suspend_user(email: str) -> None:
 @click.argument("email")
 def unsuspend_user(email: str) -> None:
     """Let the account EMAIL sign in again."""
-    with _report_unknown_account():
+    with report_command_errors(NotFoundError):
         service.unsuspend_user(email)
     click.echo(f"{email} can sign in again")
-
-
-@contextmanager
-def _report_unknown_account() -> Iterator[None]:
-    try:
-        yield
-    except NotFoundError as error:
-        raise click.ClickException(error.message) from None

@@ -1,0 +1,48 @@
+import pytest
+
+from dev.server.settings import build_dev_settings, get_database_url
+from tests.conftest import create_fake_adapters
+from tests.database import create_test_database
+from varco import create_app
+from varco.extensions import db
+
+# The import checks the database before it parses its file, so any file serves.
+COMMANDS = [
+    ("catalog", "import", __file__),
+    ("users", "suspend", "giulia@example.org"),
+]
+
+
+@pytest.fixture(scope="module")
+def unmigrated_database_url():
+    with create_test_database("unmigrated") as database_url:
+        yield database_url
+
+
+@pytest.fixture
+def run_command(tmp_path):
+    def invoke(database_url, arguments):
+        app = create_app(build_dev_settings(database_url), create_fake_adapters(tmp_path))
+        with app.app_context():
+            result = app.test_cli_runner().invoke(args=arguments)
+            db.session.close()
+            db.engine.dispose()
+        return result
+
+    return invoke
+
+
+@pytest.mark.parametrize("arguments", COMMANDS, ids=lambda arguments: arguments[0])
+def test_unmigrated_database_is_one_line(run_command, unmigrated_database_url, arguments):
+    [line] = run_command(unmigrated_database_url, arguments).output.splitlines()
+
+    assert "flask db upgrade" in line
+
+
+@pytest.mark.parametrize(
+    "arguments", [*COMMANDS, ("db", "upgrade")], ids=lambda arguments: arguments[0]
+)
+def test_missing_database_is_one_line(run_command, arguments):
+    [line] = run_command(get_database_url("_missing"), arguments).output.splitlines()
+
+    assert "DATABASE_URL" in line
