@@ -33,6 +33,9 @@ def test_missing_variables_are_all_named():
     ("name", "value"),
     [
         ("SECRET_KEY", "k" * 31),
+        ("REDIS_URL", "localhost:6379"),
+        ("S3_ENDPOINT_URL", "s3.example.org"),
+        ("MAIL_USERNAME", "login-without-password"),
         ("MAIL_PORT", "smtp"),
         ("MAIL_USE_TLS", "ture"),
         ("TRUSTED_PROXY_COUNT", "-1"),

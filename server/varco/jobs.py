@@ -1,6 +1,7 @@
 """The Celery application, its periodic schedule, and enqueueing that tolerates an outage."""
 
 import logging
+import ssl
 from datetime import timedelta
 from typing import Any
 
@@ -44,8 +45,12 @@ def init_celery(app: Flask) -> None:
                 return self.run(*args, **kwargs)
 
     celery_app = Celery(app.name, task_cls=AppContextTask)
+    redis_url = app.config.get("REDIS_URL", "")
+    is_tls = redis_url.startswith("rediss://")
     celery_app.conf.update(
-        broker_url=app.config.get("REDIS_URL"),
+        broker_url=redis_url,
+        # Celery's default for rediss:// accepts any certificate.
+        broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED} if is_tls else False,
         task_eager_propagates=True,
         task_ignore_result=True,
         imports=["varco.auth.tasks", "varco.notifications.tasks", "varco.photos.tasks"],

@@ -65,6 +65,10 @@ def parse_environment(environment: Mapping[str, str]) -> Settings:
         raise SettingsError(f"Missing required settings: {', '.join(missing_names)}")
     if len(environment["SECRET_KEY"].encode()) < MIN_SECRET_KEY_BYTES:
         raise SettingsError(f"SECRET_KEY must be at least {MIN_SECRET_KEY_BYTES} bytes long")
+    _validate_url(environment, "REDIS_URL", ("redis://", "rediss://"))
+    _validate_url(environment, "S3_ENDPOINT_URL", ("https://", "http://"))
+    if bool(environment.get("MAIL_USERNAME")) != bool(environment.get("MAIL_PASSWORD")):
+        raise SettingsError("MAIL_USERNAME and MAIL_PASSWORD must be set together")
 
     origins = environment.get("CORS_ORIGINS", "").split(",")
     return {
@@ -97,6 +101,12 @@ def parse_database_url(database_url: str | URL) -> URL:
     if url.get_backend_name() not in ("postgresql", "postgres"):
         raise error
     return url.set(drivername="postgresql+psycopg2")
+
+
+def _validate_url(environment: Mapping[str, str], name: str, prefixes: tuple[str, ...]) -> None:
+    """The message omits the value, which can hold a password."""
+    if environment.get(name) and not environment[name].startswith(prefixes):
+        raise SettingsError(f"{name} must start with {' or '.join(prefixes)}")
 
 
 def _parse_integer(name: str, value: str) -> int:
