@@ -1,7 +1,9 @@
 import pytest
-from PIL import Image
+from PIL import Image, ImageCms
 
 from tests.photos.images import (
+    BLUE,
+    RED,
     create_camera_file,
     create_image,
     decode_image,
@@ -51,6 +53,22 @@ def test_color_mode_is_converted(render_photo, mode, color, image_format, expect
     image = render_photo(encode_image(Image.new(mode, (16, 16), color), image_format))
 
     assert image.getpixel((8, 8)) == pytest.approx(expected_color, abs=2)
+
+
+def build_profile_with_red_and_blue_swapped():
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
+
+
+@pytest.mark.parametrize(
+    ("icc_profile", "expected_color"),
+    [(build_profile_with_red_and_blue_swapped(), BLUE), (b"corrupt", RED)],
+    ids=["valid profile", "corrupt profile"],
+)
+def test_colors_are_converted_to_srgb(render_photo, icc_profile, expected_color):
+    content = encode_image(Image.new("RGB", (16, 16), RED), "PNG", icc_profile=icc_profile)
+
+    assert render_photo(content).getpixel((8, 8)) == pytest.approx(expected_color, abs=2)
 
 
 @pytest.mark.parametrize(

@@ -3,9 +3,10 @@
 import enum
 import io
 import threading
+from contextlib import suppress
 from typing import IO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
@@ -72,7 +73,16 @@ def _decode_pixels(source: Image.Image) -> Image.Image:
     image.thumbnail(display_size)
     background = Image.new("RGB", image.size, "white")
     background.paste(image, mask=image)
+    if icc_profile := source.info.get("icc_profile"):
+        _convert_to_srgb(background, icc_profile)
     return background
+
+
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes) -> None:
+    """iPhones write Display P3. A corrupt or non-RGB `icc_profile` is ignored."""
+    with suppress(ImageCms.PyCMSError):
+        srgb_profile = ImageCms.createProfile("sRGB")
+        ImageCms.profileToProfile(image, io.BytesIO(icc_profile), srgb_profile, inPlace=True)
 
 
 def _encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
