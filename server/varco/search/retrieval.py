@@ -110,7 +110,8 @@ def _match_whole_name(interpretation: Interpretation) -> str:
 def _list_required_terms(interpretation: Interpretation) -> list[Term]:
     terms = interpretation.name_terms
     required = [term for term in terms if not term.is_optional] or terms
-    return sorted(required, key=lambda term: -len(term.text))[:MAX_CLAUSE_COUNT]
+    distinct = {term.text: term for term in required}.values()
+    return sorted(distinct, key=lambda term: -len(term.text))[:MAX_CLAUSE_COUNT]
 
 
 def _match_prefix(term: Term) -> str:
