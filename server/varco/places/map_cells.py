@@ -32,13 +32,15 @@ map_cell = Table(
 
 # Each change absorbs the rows of its key that no other transaction has locked, and inserts their
 # sum. A key therefore has one row, except after concurrent writes.
+# MATERIALIZED keeps the lookup on the primary key: while an import fills a small catalog, the
+# planner would otherwise scan the whole partial index on `is_listed`.
 ADJUST_CELLS_SQL = f"""
-WITH position AS (
-    SELECT category, filter_mask,
+WITH position AS MATERIALIZED (
+    SELECT is_listed, category, filter_mask,
            least(floor(mercator[0] * {2**POSITION_BITS}), {2**POSITION_BITS - 1})::bigint AS x,
            floor(mercator[1] * {2**POSITION_BITS})::bigint AS y
     FROM catalog_place
-    WHERE is_listed AND id IN ({{place_ids}})
+    WHERE id IN ({{place_ids}})
 ), finest AS (
     SELECT x >> {POSITION_BITS - MAX_LEVEL} AS cell_x, y >> {POSITION_BITS - MAX_LEVEL} AS cell_y,
            key.filter_mask, key.category, count(*)::int AS place_count,
@@ -46,6 +48,7 @@ WITH position AS (
     FROM position,
          LATERAL (VALUES (filter_mask, category::text), ({TOTAL_MASK}, ''))
              AS key (filter_mask, category)
+    WHERE is_listed
     GROUP BY 1, 2, 3, 4
 ), change AS (
     SELECT level, (cell_x >> ({MAX_LEVEL} - level))::int AS cell_x,
