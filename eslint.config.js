@@ -1,6 +1,6 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx'];
+const TEST_FILES = ['**/*.test.{js,ts,tsx}', '**/*.perf-test.tsx'];
 
 const DEV_IMPORTS = {
   regex: '^(\\.\\.?/)+(dev|e2e)/',

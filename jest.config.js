@@ -6,10 +6,12 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'jotai',
+  'kdbush',
   'nativewind',
   'react-freeze',
   'react-native',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ];
 
@@ -18,7 +20,7 @@ function createProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
-    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
     resolver: '<rootDir>/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
     moduleNameMapper: {

@@ -4,6 +4,18 @@ const {withNativeWind} = require('nativewind/metro');
 const defaultConfig = getDefaultConfig(__dirname);
 const {assetExts, sourceExts} = defaultConfig.resolver;
 
+// @hookform/resolvers requires these, which would bundle their CommonJS builds beside the ES modules.
+const DUAL_PACKAGES = ['react-hook-form', 'valibot'];
+
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || DUAL_PACKAGES.includes(moduleName);
+  return context.resolveRequest(
+    {...context, isESMImport},
+    moduleName,
+    platform,
+  );
+}
+
 const config = mergeConfig(defaultConfig, {
   transformer: {
     babelTransformerPath:
@@ -12,6 +24,7 @@ const config = mergeConfig(defaultConfig, {
   resolver: {
     assetExts: assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
+    resolveRequest,
   },
 });
 

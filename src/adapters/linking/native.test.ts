@@ -24,6 +24,18 @@ it('reports the launch URL to the first subscriber only', async () => {
   expect(listener.mock.calls).toEqual([['varco://places/1']]);
 });
 
+it('reports the launch URL of a new Android activity', async () => {
+  const linking = createNativeLinking();
+  const listener = jest.fn();
+  linking.onUrl(jest.fn());
+  Linking.getInitialURL.mockResolvedValue('varco://places/1');
+
+  linking.onUrl(listener);
+  await Linking.getInitialURL();
+
+  expect(listener).toHaveBeenCalledWith('varco://places/1');
+});
+
 it('reports a URL that arrives while the app runs', () => {
   const listener = jest.fn();
   createNativeLinking().onUrl(listener);

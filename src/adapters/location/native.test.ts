@@ -73,6 +73,29 @@ it('stops watching when unsubscribed', () => {
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
 });
 
+it('reports each watched position', () => {
+  const listener = jest.fn();
+  createNativeLocation().onFix(listener);
+
+  Geolocation.watchPosition.mock.calls[0][0](position);
+
+  expect(listener).toHaveBeenCalledWith({
+    lat: 46.5,
+    lng: 11.35,
+    timestamp: 1234,
+  });
+});
+
+it('restarts the watch after reading a position on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const location = createNativeLocation();
+  location.onFix(jest.fn());
+
+  await location.getCurrentFix({canPrompt: false});
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');

@@ -32,15 +32,45 @@ function toFailure({code}: GeolocationError): LocationResult {
   };
 }
 
+function readPosition(): Promise<LocationResult> {
+  return new Promise(resolve =>
+    Geolocation.getCurrentPosition(
+      position => resolve({status: 'available', fix: toFix(position)}),
+      error => resolve(toFailure(error)),
+      // On Android, high accuracy means GPS alone, which times out indoors.
+      {...FIX_OPTIONS, enableHighAccuracy: Platform.OS === 'ios'},
+    ),
+  );
+}
+
 export function createNativeLocation(): LocationProvider {
   const isAndroid = Platform.OS === 'android';
+  const listeners = new Set<(fix: LocationFix) => void>();
   let access: LocationAccess = 'precise';
+  let watchId: number | null = null;
   // iOS prompts by itself, once, at the first request for a position.
   Geolocation.setRNConfiguration({
     skipPermissionRequests: isAndroid,
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
   });
+
+  /** Leaves one watch running when there are listeners, and none otherwise. */
+  function restartWatch() {
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+    if (listeners.size > 0) {
+      watchId = Geolocation.watchPosition(
+        position => listeners.forEach(listener => listener(toFix(position))),
+        // The periodic `getCurrentFix` reports failures.
+        () => {},
+        {...FIX_OPTIONS, enableHighAccuracy: access === 'precise'},
+      );
+    }
+  }
+
   return {
     getCurrentFix: async ({canPrompt}) => {
       if (isAndroid) {
@@ -49,23 +79,20 @@ export function createNativeLocation(): LocationProvider {
       if (access === 'none') {
         return {status: 'denied'};
       }
-      return new Promise(resolve =>
-        Geolocation.getCurrentPosition(
-          position => resolve({status: 'available', fix: toFix(position)}),
-          error => resolve(toFailure(error)),
-          // On Android, high accuracy means GPS alone, which times out indoors.
-          {...FIX_OPTIONS, enableHighAccuracy: !isAndroid},
-        ),
-      );
+      const result = await readPosition();
+      if (!isAndroid) {
+        // The library's iOS `getCurrentPosition` stops a running watch and never resumes it.
+        restartWatch();
+      }
+      return result;
     },
     onFix: listener => {
-      const watchId = Geolocation.watchPosition(
-        position => listener(toFix(position)),
-        // The periodic `getCurrentFix` reports failures.
-        () => {},
-        {...FIX_OPTIONS, enableHighAccuracy: access === 'precise'},
-      );
-      return () => Geolocation.clearWatch(watchId);
+      listeners.add(listener);
+      restartWatch();
+      return () => {
+        listeners.delete(listener);
+        restartWatch();
+      };
     },
   };
 }

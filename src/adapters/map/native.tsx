@@ -7,7 +7,7 @@ import {PROVIDER_GOOGLE} from 'react-native-maps';
 import {useColorSchemeName, useThemeColors} from '@/theme/useTheme';
 
 import {BitmapMarker, type BitmapMarkerProps} from './BitmapMarker';
-import {TILE_SIZE, estimateRegion, toLatLng} from './coordinates';
+import {TILE_SIZE, computeRegion, toLatLng} from './coordinates';
 import {buildMapStyle} from './mapStyle';
 import {CLUSTER_RADIUS, MAX_ZOOM, MIN_ZOOM, type MapViewProps} from './types';
 import {useMarkerSlots} from './useMarkerSlots';
@@ -31,7 +31,7 @@ export function NativeMapView(props: MapViewProps) {
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const camera = useNativeCamera(props);
   const [initialRegion] = useState(() =>
-    estimateRegion(props.initialCamera, Dimensions.get('window')),
+    computeRegion(props.initialCamera, Dimensions.get('window')),
   );
   const slots = useMarkerSlots(markers);
 

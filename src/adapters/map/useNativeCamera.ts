@@ -9,9 +9,9 @@ import {
 import type {LayoutChangeEvent} from 'react-native';
 import type GoogleMapView from 'react-native-maps';
 
-import type {Camera, Viewport} from '@/utils/geometry';
+import type {Camera} from '@/utils/geometry';
 
-import {toLatLng} from './coordinates';
+import {computeVisibleBounds, toLatLng} from './coordinates';
 import type {MapViewProps} from './types';
 
 const ANIMATION_DURATION_MS = 350;
@@ -30,28 +30,6 @@ interface NativeCamera {
   onLayout: (event: LayoutChangeEvent) => void;
   onMapReady: () => void;
   onCameraStop: () => void;
-}
-
-/** The bounds start at the view's top, since the map shows between the controls there. */
-async function readViewport(
-  map: GoogleMapView,
-  bottomRight: {x: number; y: number},
-): Promise<Viewport> {
-  const [{center, zoom = 0}, northWest, southEast] = await Promise.all([
-    map.getCamera(),
-    map.coordinateForPoint({x: 0, y: 0}),
-    map.coordinateForPoint(bottomRight),
-  ]);
-  return {
-    center: {lat: center.latitude, lng: center.longitude},
-    zoom,
-    bounds: {
-      west: northWest.longitude,
-      south: southEast.latitude,
-      east: southEast.longitude,
-      north: northWest.latitude,
-    },
-  };
 }
 
 function applyMove(map: GoogleMapView, {camera, isAnimated}: CameraMove) {
@@ -84,14 +62,15 @@ export function useNativeCamera({
   });
 
   function reportViewport() {
-    if (mapRef.current === null) {
-      return;
-    }
-    const {width, height} = sizeRef.current;
-    readViewport(mapRef.current, {x: width, y: height - padding.bottom}).then(
-      viewport => {
-        setZoom(viewport.zoom);
-        onViewportChange(viewport);
+    mapRef.current?.getCamera().then(
+      ({center, zoom: cameraZoom = zoom}) => {
+        const camera = {
+          center: {lat: center.latitude, lng: center.longitude},
+          zoom: cameraZoom,
+        };
+        const bounds = computeVisibleBounds(camera, sizeRef.current, padding);
+        setZoom(cameraZoom);
+        onViewportChange({...camera, bounds});
       },
       // The native view was removed during the read.
       () => {},

@@ -78,7 +78,11 @@ export const nativePhotoPicker: PhotoPicker = {
       throw new Error(`The photo file ${path} is missing`);
     }
     // React Native's FormData streams a file from this descriptor, and does not accept a Blob.
-    const file = {uri: `file://${path}`, type: mimeType, name: getFileName(uri)};
+    const file = {
+      uri: `file://${path}`,
+      type: mimeType,
+      name: getFileName(uri),
+    };
     return file as unknown as Blob;
   },
   deletePhoto: async ({uri}) => {
