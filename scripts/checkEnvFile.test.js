@@ -4,7 +4,7 @@ const {tmpdir} = require('node:os');
 const path = require('node:path');
 
 const exampleText = readFileSync('.env.example', 'utf8');
-const completeText = exampleText.replace(/=$/gm, '=value');
+const completeText = exampleText.replaceAll('=\n', '=value\n');
 let envFilePath;
 
 function runCheck() {

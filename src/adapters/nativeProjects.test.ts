@@ -44,7 +44,7 @@ it('bundles one font file for each family', () => {
 });
 
 it('lists every setting that the app reads in .env.example', () => {
-  const exampleText = readText('.env.example').replace(/=$/gm, '=value');
+  const exampleText = readText('.env.example').replaceAll('=\n', '=value\n');
   Object.assign(Config, parseEnv(exampleText));
 
   expect(readNativeConfig).not.toThrow();

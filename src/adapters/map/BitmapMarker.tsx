@@ -12,7 +12,8 @@ export interface BitmapMarkerProps {
   appearance: MarkerAppearance;
   /** The clustering library reads `coordinate` and `cluster` from its direct children. */
   coordinate: LatLng;
-  cluster?: boolean;
+  /** Never true: the library would take the marker for a cluster with no members. */
+  cluster?: false;
   identifier?: string;
   zIndex?: number;
   onPress?: () => void;

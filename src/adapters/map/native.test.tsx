@@ -177,9 +177,10 @@ describe('camera', () => {
 });
 
 describe('clusters', () => {
+  // The index stores 32-bit coordinates, which are 2 dp apart at this zoom.
   it.each([
-    [55, 1],
-    [57, 2],
+    [52, 1],
+    [60, 2],
   ])('draws pins %i dp apart as %i markers', async (offset, expectedCount) => {
     await renderMap([createMarker('a', 0), createMarker('b', offset)]);
 

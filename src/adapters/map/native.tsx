@@ -44,7 +44,7 @@ export function NativeMapView(props: MapViewProps) {
             identifier={marker.id}
             appearance={marker}
             coordinate={toLatLng(marker.coordinate)}
-            cluster={marker.isClusterable}
+            cluster={marker.isClusterable ? undefined : false}
             zIndex={marker.isSelected ? 1 : 0}
           />
         ) : (
