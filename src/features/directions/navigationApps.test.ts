@@ -16,10 +16,19 @@ function createLinking(installedSchemes) {
 describe('buildDirectionsUrl', () => {
   it.each([
     ['appleMaps', 'https://maps.apple.com/?daddr=45.5,11.25&q=Bar%20Sport'],
-    ['googleMaps', 'https://www.google.com/maps/dir/?api=1&destination=45.5,11.25'],
+    [
+      'googleMaps',
+      'https://www.google.com/maps/dir/?api=1&destination=45.5,11.25',
+    ],
     ['waze', 'waze://?ll=45.5,11.25&navigate=yes'],
-    ['citymapper', 'citymapper://directions?endcoord=45.5,11.25&endname=Bar%20Sport'],
-    ['moovit', 'moovit://directions?dest_lat=45.5&dest_lon=11.25&dest_name=Bar%20Sport&partner_id=Varco'],
+    [
+      'citymapper',
+      'citymapper://directions?endcoord=45.5,11.25&endname=Bar%20Sport',
+    ],
+    [
+      'moovit',
+      'moovit://directions?dest_lat=45.5&dest_lon=11.25&dest_name=Bar%20Sport&partner_id=Varco',
+    ],
     ['organicMaps', 'om://map?v=1&ll=45.5,11.25&n=Bar%20Sport'],
     ['systemMaps', 'geo:0,0?q=45.5,11.25(Bar%20Sport)'],
   ])('sets the destination for %s', (appId, expectedUrl) => {

@@ -8,16 +8,23 @@ import {
 } from './contactText';
 
 it.each([
-  ['en', 'Mo-Fr 09:00-13:00,15:00-19:00; Su off;', 'Mon–Fri 09:00–13:00, 15:00–19:00\nSun closed'],
+  [
+    'en',
+    'Mo-Fr 09:00-13:00,15:00-19:00; Su off;',
+    'Mon–Fri 09:00–13:00, 15:00–19:00\nSun closed',
+  ],
   ['it', 'Sa,PH 10:00-12:00', 'sab, festivi 10:00–12:00'],
   ['it', '24/7', 'Sempre aperto'],
   ['en', 'Su appuntamento', 'Su appuntamento'],
   ['it', 'Sabato mattina', 'Sabato mattina'],
-])('formats opening hours in %s: %s', (language, openingHours, expectedText) => {
-  expect(formatOpeningHours(createI18n([language]), openingHours)).toBe(
-    expectedText,
-  );
-});
+])(
+  'formats opening hours in %s: %s',
+  (language, openingHours, expectedText) => {
+    expect(formatOpeningHours(createI18n([language]), openingHours)).toBe(
+      expectedText,
+    );
+  },
+);
 
 it.each([
   [null, []],

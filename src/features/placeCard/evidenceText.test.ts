@@ -20,11 +20,18 @@ describe('describeEvidence', () => {
     ['2027-01-09', 'yesterday'],
     ['2026-12-11', '30 days ago'],
     ['2026-12-10', '10 Dec 2026'],
-  ])('gives the counts and a last visit on %s as %s', (lastVisitDate, expectedText) => {
-    const {counts} = describeEntrance({yesCount: 11, noCount: 1, lastVisitDate});
+  ])(
+    'gives the counts and a last visit on %s as %s',
+    (lastVisitDate, expectedText) => {
+      const {counts} = describeEntrance({
+        yesCount: 11,
+        noCount: 1,
+        lastVisitDate,
+      });
 
-    expect(counts).toBe(`11 yes, 1 no · last visit ${expectedText}`);
-  });
+      expect(counts).toBe(`11 yes, 1 no · last visit ${expectedText}`);
+    },
+  );
 
   it('says when nobody has answered', () => {
     expect(describeEntrance({})).toEqual({
@@ -35,12 +42,27 @@ describe('describeEvidence', () => {
   });
 
   it.each([
-    ['recentReviews', 'yes', 'no', 'Recent visitors say this has changed (7 Jan 2027)'],
+    [
+      'recentReviews',
+      'yes',
+      'no',
+      'Recent visitors say this has changed (7 Jan 2027)',
+    ],
     ['singleReview', 'unverified', 'yes', 'One review says yes (7 Jan 2027)'],
     ['singleReview', 'unverified', 'no', 'One review says no (7 Jan 2027)'],
-    ['singleReview', 'unverified', 'unknown', 'One review says yes, OpenStreetMap says no (7 Jan 2027)'],
+    [
+      'singleReview',
+      'unverified',
+      'unknown',
+      'One review says yes, OpenStreetMap says no (7 Jan 2027)',
+    ],
     ['openStreetMap', 'unverified', 'yes', 'OpenStreetMap says yes (2027)'],
-    ['reviews', 'yes', 'no', 'A review that is being checked says no (7 Jan 2027)'],
+    [
+      'reviews',
+      'yes',
+      'no',
+      'A review that is being checked says no (7 Jan 2027)',
+    ],
     ['reviews', 'yes', 'yes', null],
   ])(
     'names the source %s for chip %s and answer %s',
@@ -69,8 +91,16 @@ describe('describeEvidence', () => {
 describe('describeOsmAccess', () => {
   it.each([
     ['yes', null, 'OpenStreetMap: wheelchair accessible (2025)'],
-    ['limited', 'no', 'OpenStreetMap: limited wheelchair access, no accessible toilet (2025)'],
-    ['no', 'yes', 'OpenStreetMap: not wheelchair accessible, accessible toilet (2025)'],
+    [
+      'limited',
+      'no',
+      'OpenStreetMap: limited wheelchair access, no accessible toilet (2025)',
+    ],
+    [
+      'no',
+      'yes',
+      'OpenStreetMap: not wheelchair accessible, accessible toilet (2025)',
+    ],
     ['maybe', null, null],
     [null, null, null],
   ])(

@@ -70,13 +70,18 @@ describe('card cache', () => {
   it.each([
     ['its author', buildUser(), buildReview()],
     ['another member', buildUser({id: 'other'}), null],
-  ])('gives a cached review to no one but its author: %s', async (_, user, expectedReview) => {
-    store.set(cacheCardAtom, buildPlace({ownReview: buildReview()}));
+  ])(
+    'gives a cached review to no one but its author: %s',
+    async (_, user, expectedReview) => {
+      store.set(cacheCardAtom, buildPlace({ownReview: buildReview()}));
 
-    await store.set(startSessionAtom, {token: 'token', user});
+      await store.set(startSessionAtom, {token: 'token', user});
 
-    expect(findStoredPlace(store, PLACE_ID).ownReview).toEqual(expectedReview);
-  });
+      expect(findStoredPlace(store, PLACE_ID).ownReview).toEqual(
+        expectedReview,
+      );
+    },
+  );
 });
 
 describe('saved places', () => {
@@ -126,7 +131,9 @@ describe('clearMemberPlacesAtom', () => {
 
     store.set(clearMemberPlacesAtom);
 
-    expect(createAppStore(adapters).get(cachedCardsAtom)).toEqual([buildPlace()]);
+    expect(createAppStore(adapters).get(cachedCardsAtom)).toEqual([
+      buildPlace(),
+    ]);
   });
 
   it('drops recent destinations', () => {
@@ -147,7 +154,11 @@ describe('listPlacesToReview', () => {
   }
 
   it('lists destinations before saved places, each once', () => {
-    const places = listPlacesToReview([buildDestination(cafe)], [museum, cafe], []);
+    const places = listPlacesToReview(
+      [buildDestination(cafe)],
+      [museum, cafe],
+      [],
+    );
 
     expect(places).toEqual([cafe, museum]);
   });
@@ -157,7 +168,10 @@ describe('listPlacesToReview', () => {
   });
 
   it('leaves out destinations older than 62 days', () => {
-    const destinations = [buildDestination(cafe, 61), buildDestination(museum, 63)];
+    const destinations = [
+      buildDestination(cafe, 61),
+      buildDestination(museum, 63),
+    ];
 
     expect(listPlacesToReview(destinations, [], [])).toEqual([cafe]);
   });
