@@ -13,6 +13,9 @@ import type {Phone} from './phone';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LANGUAGE_CODES = ['en', 'it'];
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
+const MIN_TARGET_DP = 48;
+const CONTROL_SELECTOR =
+  'button, a[href], input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch]';
 
 const VARIANTS = [
   {
@@ -106,6 +109,23 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+function findUndersizedTargets(page: Page): Promise<string[]> {
+  return page
+    .locator(`:is(${CONTROL_SELECTOR}):not([aria-hidden=true] *):visible`)
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(
+            node => Math.min(node.offsetWidth, node.offsetHeight) < minSize,
+          )
+          .map(
+            node =>
+              `${node.offsetWidth} x ${node.offsetHeight}: ${node.ariaLabel ?? node.outerHTML.slice(0, 200)}`,
+          ),
+      MIN_TARGET_DP,
+    );
+}
+
 /** Writes `images` side by side into one file, for review at a glance. */
 async function writeContactSheet(
   page: Page,
@@ -164,6 +184,12 @@ export function defineScreens(
               .soft(
                 await findAccessibilityViolations(page),
                 `axe, ${variant.name}`,
+              )
+              .toEqual([]);
+            expect
+              .soft(
+                await findUndersizedTargets(page),
+                `targets under ${MIN_TARGET_DP} dp, ${variant.name}`,
               )
               .toEqual([]);
           }

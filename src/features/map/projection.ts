@@ -5,7 +5,7 @@ export const STREET_ZOOM = 17;
 export const DENSE_AREA_ZOOM = 18;
 
 /** Width of the world in dp at zoom 0. */
-const WORLD_SIZE = 256;
+export const WORLD_SIZE = 256;
 /** Keeps a cluster's outermost pins clear of the edges and the map's buttons. */
 const FIT_MARGIN = 128;
 const MIN_CLUSTER_ZOOM_STEP = 1;
@@ -17,12 +17,12 @@ export interface Size {
 }
 
 /** Returns the Mercator ordinate in dp at zoom 0, increasing northward. */
-function projectLatitude(lat: number): number {
+export function projectLatitude(lat: number): number {
   const ordinate = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return (ordinate * WORLD_SIZE) / (2 * Math.PI);
 }
 
-function unprojectLatitude(ordinate: number): number {
+export function unprojectLatitude(ordinate: number): number {
   const radians = Math.atan(Math.sinh((ordinate * 2 * Math.PI) / WORLD_SIZE));
   return (radians * 180) / Math.PI;
 }
