@@ -6,6 +6,7 @@ import {COLORS} from '@/theme/tokens';
 
 import {TRACKING_DURATION_MS} from './BitmapMarker';
 import {NativeMapView} from './native';
+import {CLUSTER_RADIUS} from './types';
 import {MOVE_DELAY_MS} from './useNativeCamera';
 
 const mockMap = {
@@ -179,8 +180,8 @@ describe('camera', () => {
 describe('clusters', () => {
   // The index stores 32-bit coordinates, which are 2 dp apart at this zoom.
   it.each([
-    [52, 1],
-    [60, 2],
+    [CLUSTER_RADIUS - 4, 1],
+    [CLUSTER_RADIUS + 4, 2],
   ])('draws pins %i dp apart as %i markers', async (offset, expectedCount) => {
     await renderMap([createMarker('a', 0), createMarker('b', offset)]);
 
