@@ -9,6 +9,7 @@ from varco.extensions import db
 # The import checks the database before it parses its file, so any file serves.
 COMMANDS = [
     ("catalog", "import", __file__),
+    ("search", "reindex"),
     ("users", "suspend", "giulia@example.org"),
 ]
 

@@ -22,6 +22,7 @@ from varco.photos import routes as photo_routes
 from varco.places import list_routes as place_list_routes
 from varco.places import routes as place_routes
 from varco.reviews import routes as review_routes
+from varco.search import commands as search_commands
 from varco.search import routes as search_routes
 from varco.settings import DEFAULT_SETTINGS, Settings, load_settings, parse_database_url
 from varco.transactions import close_session
@@ -67,5 +68,6 @@ def create_app(settings: Settings | None = None, adapters: Adapters | None = Non
     create_api(app, BLUEPRINTS)
     register_error_handlers(app)
     app.cli.add_command(catalog_commands.cli)
+    app.cli.add_command(search_commands.cli)
     app.cli.add_command(user_commands.cli)
     return app

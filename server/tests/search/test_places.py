@@ -126,3 +126,33 @@ def test_nearest_branch_comes_first(search, proximity):
 )
 def test_name_in_another_script_is_found(search, query, expected_name):
     assert search(query, ABROAD)[0]["name"] == expected_name
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "bagno disabili",
+        "bagno per disabili",
+        "accessible toilet",
+        "bagno accessi",
+        "bagno disabli altavilla",
+    ],
+)
+def test_accessible_toilet_lists_only_those_known_to_be(search, query):
+    assert [row["lat"] for row in search(query)] == [46.016]
+
+
+@pytest.mark.parametrize(
+    "query",
+    ["pizzeria accessibile", "ristorante senza barriere", "wheelchair accessible restaurant"],
+)
+def test_accessible_place_lists_only_those_known_to_be_step_free(search, query):
+    assert [row["name"] for row in search(query)] == ["Pizzeria Piana"]
+
+
+def test_access_word_is_never_ignored(search):
+    assert search("pizzeria scalini accessibile") == []
+
+
+def test_access_word_in_a_name_is_part_of_the_name(search):
+    assert search("unione disabili")[0]["name"] == "Unione Disabili"

@@ -16,12 +16,18 @@ from varco.search.kind_phrases import (
     MAX_PHRASE_LENGTH,
     match_kind_phrase,
 )
-from varco.search.lexicon import HOUSE_NUMBER_MARKERS, HOUSE_NUMBER_SUFFIXES
+from varco.search.lexicon import (
+    ACCESS_COMPANION_WORDS,
+    ACCESS_WORDS,
+    HOUSE_NUMBER_MARKERS,
+    HOUSE_NUMBER_SUFFIXES,
+)
 from varco.search.terms import Term, build_term, is_generic
 from varco.search.towns import TownMatch
 
 MAX_INTERPRETATION_COUNT = 12
 MAX_HOUSE_NUMBER_COUNT = 4
+MIN_ACCESS_WORD_LENGTH = 5
 POSTCODE_LENGTHS = range(4, 7)
 MAX_PROVINCE_CODE_LENGTH = 2
 
@@ -35,6 +41,7 @@ class Interpretation:
     subcategories: tuple[Subcategory, ...] = ()
     street_terms: tuple[Term, ...] = ()
     is_street_only: bool = False
+    is_accessible_only: bool = False
     requires_whole_name: bool = False
     # A relaxed interpretation is a guess, and is looked up only nearby.
     is_relaxed: bool = False
@@ -44,6 +51,7 @@ def list_interpretations(terms: list[Term], towns: list[TownMatch]) -> list[Inte
     """Return the likeliest interpretations. The first reads all of `terms` as a name."""
     found = [Interpretation(tuple(terms))]
     found += islice(_extract_house_number(found[0]), MAX_HOUSE_NUMBER_COUNT)
+    found += [result for base in found for result in _extract_access(base)]
     found += [result for base in found for town in towns for result in _extract_town(base, town)]
     found += [result for base in found for result in _extract_street(base)]
     found += [result for base in found for result in _extract_kind(base)]
@@ -76,6 +84,9 @@ def list_last_relaxations(bases: list[Interpretation]) -> list[Interpretation]:
     found = []
     for base in bases:
         terms = base.name_terms
+        # Ignoring "accessible" would offer places that are not.
+        if any(_match_access_word(term) is not None for term in terms):
+            continue
         found += [_join_terms(base, index) for index in range(len(terms) - 1)]
         has_name_or_kind = bool(base.subcategories) or len(terms) > 1
         is_place = not base.is_street_only and not base.street_terms
@@ -108,6 +119,28 @@ def _extract_house_number(base: Interpretation) -> Iterator[Interpretation]:
                     house_number=" ".join(part.text for part in terms[index:end]),
                     is_street_only=True,
                 )
+
+
+def _extract_access(base: Interpretation) -> Iterator[Interpretation]:
+    """Read "pizzeria accessibile" as a pizzeria that is known to be accessible."""
+    access_costs = {
+        term: cost for term in base.name_terms if (cost := _match_access_word(term)) is not None
+    }
+    name_terms = tuple(
+        term
+        for term in base.name_terms
+        if term not in access_costs and term.text not in ACCESS_COMPANION_WORDS
+    )
+    if access_costs and name_terms:
+        cost = base.cost + sum(access_costs.values())
+        yield replace(base, name_terms=name_terms, is_accessible_only=True, cost=cost)
+
+
+def _match_access_word(term: Term) -> float | None:
+    if len(term.text) < MIN_ACCESS_WORD_LENGTH:
+        return None
+    options = map(term.compute_match_cost, ACCESS_WORDS)
+    return min((cost for cost in options if cost is not None), default=None)
 
 
 def _extract_town(base: Interpretation, town: TownMatch) -> Iterator[Interpretation]:

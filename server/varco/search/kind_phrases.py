@@ -43,7 +43,7 @@ PHRASES_BY_KINDS: dict[tuple[Kind, ...], str] = {
     (Kind.LAUNDRY,): "lavanderia, laundry",
     (Kind.TRAVEL_AGENCY,): "agenzia viaggi, agenzia di viaggi, travel agency",
     (Kind.VEHICLE_SHOP,): "meccanico, autofficina, car repair",
-    (Kind.BANK,): "banca, banche, bank",
+    (Kind.BANK,): "banca, banche, bancomat, bank",
     (Kind.HOTEL,): "albergo, alberghi, hotel, hotels",
     (Kind.GUEST_HOUSE,): "pensione, affittacamere, b&b, bed and breakfast, guest house",
     (Kind.HOSTEL,): "ostello, hostel",
@@ -78,9 +78,8 @@ PHRASES_BY_KINDS: dict[tuple[Kind, ...], str] = {
     (Kind.COURTHOUSE,): "tribunale, courthouse",
     (Kind.COMMUNITY_CENTRE,): "centro civico, community centre",
     (Kind.TOURIST_OFFICE,): "ufficio turistico, tourist office, tourist information",
-    (Kind.PUBLIC_TOILET,): "bagno, bagni, bagno pubblico, bagni pubblici, bagno disabili,"
-    " bagno accessibile, servizi igienici, toilette, toilet, toilets, public toilet,"
-    " public toilets, accessible toilet, disabled toilet, restroom, bathroom, wc",
+    (Kind.PUBLIC_TOILET,): "bagno, bagni, bagno pubblico, bagni pubblici, servizi igienici,"
+    " toilette, toilet, toilets, public toilet, public toilets, restroom, bathroom, wc",
     (Kind.PARK,): "parco, parchi, giardini, park",
     (Kind.PLAYGROUND,): "parco giochi, playground, spielplatz",
     (Kind.SPORTS_CENTRE,): "centro sportivo, sports centre",

@@ -42,6 +42,12 @@ NEARBY_PHRASES = [
     )
 ]  # fmt: skip
 
+# These ask for accessible places only. The others go with them: "senza barriere", "for disabled".
+ACCESS_WORDS = parse_words("""
+    accessibile accessibili disabile disabili barriere accessible disabled wheelchair barrierefrei
+""")
+ACCESS_COMPANION_WORDS = parse_words("senza per ai for")
+
 HOUSE_NUMBER_MARKERS = parse_words("n nr no num numero civico civ number")
 HOUSE_NUMBER_SUFFIXES = parse_words("bis ter quater rosso")
 

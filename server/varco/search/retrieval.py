@@ -76,11 +76,14 @@ def _build_lookup(request: Request, proximity: Coordinates | None) -> Lookup:
     interpretation, name_clause, row_limit = request
     origin = choose_origin(interpretation, proximity)
     tsquery = match_all([name_clause, *_list_filters(interpretation)])
+    lookup = Lookup(
+        tsquery, origin, row_limit, is_accessible_only=interpretation.is_accessible_only
+    )
     if origin is None:
-        return Lookup(tsquery, origin, row_limit)
+        return lookup
     if interpretation.town or interpretation.is_relaxed:
-        return Lookup(tsquery, origin, row_limit, _list_areas(origin, LOCAL_SQUARES))
-    return Lookup(tsquery, origin, row_limit, [*_list_areas(origin, WIDENING_SQUARES), WHOLE_WORLD])
+        return lookup._replace(areas=_list_areas(origin, LOCAL_SQUARES))
+    return lookup._replace(areas=[*_list_areas(origin, WIDENING_SQUARES), WHOLE_WORLD])
 
 
 def _list_areas(origin: Coordinates, squares: Iterable[tuple[int, int]]) -> list[str]:

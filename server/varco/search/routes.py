@@ -2,12 +2,9 @@ from varco.auth.decorators import allow_anonymous
 from varco.coordinates import Coordinates
 from varco.openapi import Blueprint
 from varco.search import service
-from varco.search.commands import reindex_catalog
 from varco.search.schemas import SearchQuerySchema, SuggestionListSchema
 
 blueprint = Blueprint("search", __name__)
-blueprint.cli.help = "Manage the search index."
-blueprint.cli.add_command(reindex_catalog)
 
 
 @blueprint.get("/search")

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from varco.extensions import db
 from varco.search import costs
 from varco.search.kind_phrases import KIND_WORDS
-from varco.search.lexicon import STOP_WORDS, is_street_type, list_aliases
+from varco.search.lexicon import ACCESS_WORDS, STOP_WORDS, is_street_type, list_aliases
 from varco.search.normalization import list_alphabet
 from varco.search.terms import Term
 
@@ -16,7 +16,7 @@ MIN_WORD_LENGTH = 3
 MIN_PREFIX_LENGTH = 5
 MAX_WORD_LENGTH = 24
 MAX_CORRECTED_TERM_COUNT = 5
-BUILT_IN_WORDS = KIND_WORDS | STOP_WORDS
+BUILT_IN_WORDS = ACCESS_WORDS | KIND_WORDS | STOP_WORDS
 
 SELECT_KNOWN = text("""
     SELECT word, false AS is_prefix FROM search_word WHERE word = ANY(string_to_array(:words, ' '))
