@@ -1,33 +1,26 @@
 import type {LatLng, Region} from 'react-native-maps';
 
+import {
+  type Size,
+  WORLD_SIZE,
+  projectLatitude,
+  unprojectLatitude,
+} from '@/features/map/projection';
 import type {Bounds, Camera, Coordinate} from '@/utils/geometry';
 
 import type {MapViewProps} from './types';
-
-/** Width of the world in dp at zoom 0. */
-export const TILE_SIZE = 256;
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export interface ViewSize {
-  width: number;
-  height: number;
-}
 
 export function toLatLng({lat, lng}: Coordinate): LatLng {
   return {latitude: lat, longitude: lng};
 }
 
 function getDegreesPerDp(zoom: number): number {
-  return 360 / (TILE_SIZE * 2 ** zoom);
+  return 360 / (WORLD_SIZE * 2 ** zoom);
 }
 
 /** Returns the latitude that is drawn `offset` dp above the camera's centre. */
 function offsetLatitude({center, zoom}: Camera, offset: number): number {
-  const ordinate =
-    Math.asinh(Math.tan(center.lat * RADIANS_PER_DEGREE)) +
-    offset * getDegreesPerDp(zoom) * RADIANS_PER_DEGREE;
-  return Math.atan(Math.sinh(ordinate)) / RADIANS_PER_DEGREE;
+  return unprojectLatitude(projectLatitude(center.lat) + offset / 2 ** zoom);
 }
 
 function wrapLongitude(lng: number): number {
@@ -40,7 +33,7 @@ function wrapLongitude(lng: number): number {
  */
 export function computeVisibleBounds(
   camera: Camera,
-  {width, height}: ViewSize,
+  {width, height}: Size,
   {top, bottom}: MapViewProps['padding'],
 ): Bounds {
   const halfHeight = Math.max(height - top - bottom, 0) / 2;
@@ -53,7 +46,7 @@ export function computeVisibleBounds(
   };
 }
 
-export function computeRegion(camera: Camera, size: ViewSize): Region {
+export function computeRegion(camera: Camera, size: Size): Region {
   return {
     ...toLatLng(camera.center),
     latitudeDelta:

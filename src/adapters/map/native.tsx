@@ -4,10 +4,11 @@ import ClusteredMapView from 'react-native-map-clustering';
 import type GoogleMapView from 'react-native-maps';
 import {PROVIDER_GOOGLE} from 'react-native-maps';
 
+import {WORLD_SIZE} from '@/features/map/projection';
 import {useColorSchemeName, useThemeColors} from '@/theme/useTheme';
 
 import {BitmapMarker, type BitmapMarkerProps} from './BitmapMarker';
-import {TILE_SIZE, computeRegion, toLatLng} from './coordinates';
+import {computeRegion, toLatLng} from './coordinates';
 import {buildMapStyle} from './mapStyle';
 import {CLUSTER_RADIUS, MAX_ZOOM, MIN_ZOOM, type MapViewProps} from './types';
 import {useMarkerSlots} from './useMarkerSlots';
@@ -98,7 +99,7 @@ export function NativeMapView(props: MapViewProps) {
       pitchEnabled={false}
       rotateEnabled={false}
       radius={CLUSTER_RADIUS}
-      extent={TILE_SIZE}
+      extent={WORLD_SIZE}
       minZoom={clusterZoom}
       maxZoom={clusterZoom}
       animationEnabled={false}

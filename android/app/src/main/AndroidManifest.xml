@@ -32,15 +32,15 @@
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="citymapper" android:host="*" />
+            <data android:scheme="citymapper" />
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="moovit" android:host="*" />
+            <data android:scheme="moovit" />
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="om" android:host="*" />
+            <data android:scheme="om" />
         </intent>
     </queries>
 
