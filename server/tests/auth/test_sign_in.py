@@ -57,6 +57,17 @@ def test_address_is_trimmed_and_compared_without_case(client, mailer):
     assert response.json["user"]["id"] == str(member.id)
 
 
+@pytest.mark.parametrize("email", [f"{EMAIL}\u200b", f"\u202a{EMAIL}\u202c", "giulia＠example.org"])
+def test_pasted_address_reaches_the_same_account(client, mailer, email):
+    request_code(client, email)
+
+    assert verify_code(client, mailer.find_code(EMAIL), email).json["user"]["email"] == EMAIL
+
+
+def test_pasted_code_may_contain_invisible_marks(client, code):
+    assert verify_code(client, f"\u202d{code}\u202c").status_code == 200
+
+
 def test_pasted_code_may_contain_spaces(client, code):
     assert verify_code(client, f" {code[:3]}\u00a0{code[3:]} ").status_code == 200
 

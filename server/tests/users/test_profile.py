@@ -42,7 +42,9 @@ def test_display_name_is_stored_trimmed(client, display_name):
     assert response.json["displayName"] == display_name
 
 
-@pytest.mark.parametrize("display_name", [None, " A ", "a" * 31, "A\nB", "A\x00B", 12])
+@pytest.mark.parametrize(
+    "display_name", [None, " A ", "a" * 31, "A\nB", "A\x00B", "\u200b\u200b", 12]
+)
 def test_invalid_display_name_is_a_field_error(client, display_name):
     response = patch_profile(client, create_member(), displayName=display_name)
 

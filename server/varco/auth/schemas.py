@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from varco.pasted_text import normalize_pasted_text
 from varco.schemas import EnumField, RequestSchema, ResponseSchema, TrimmedString
 from varco.users.models import Locale
 from varco.users.schemas import UserSchema
@@ -21,7 +22,8 @@ class CodeField(TrimmedString):
     """Accepts a pasted code that contains spaces."""
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
-        return "".join(super()._deserialize(value, attr, data, **kwargs).split())
+        text = super()._deserialize(value, attr, data, **kwargs)
+        return "".join(normalize_pasted_text(text).split())
 
 
 class EmailSchema(RequestSchema):

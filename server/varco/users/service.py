@@ -9,12 +9,13 @@ from varco.auth.models import AuthSession
 from varco.clock import get_current_time
 from varco.errors import NotFoundError, UnauthorizedError
 from varco.extensions import db
+from varco.pasted_text import normalize_pasted_text
 from varco.transactions import commit_transaction
 from varco.users.models import Locale, Role, User
 
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    return normalize_pasted_text(email).strip().lower()
 
 
 def get_or_create_user(email: str, locale: Locale = Locale.EN) -> User:
