@@ -7,7 +7,7 @@ import flask_smorest
 from flask import Flask, Request
 from marshmallow import fields
 from webargs.flaskparser import FlaskParser
-from werkzeug.exceptions import BadRequest
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from varco.errors import ApiErrorSchema
 from varco.schemas import EnumField, convert_to_camel_case
@@ -17,6 +17,9 @@ SECURITY_SCHEME_NAME = "bearerAuth"
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Any) -> Any:
+        # webargs would read such a body as an empty one, which several routes accept.
+        if req.content_length and not req.is_json:
+            raise UnsupportedMediaType("Content-Type must be application/json")
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError):

@@ -103,3 +103,8 @@ def test_cells_equal_recount_after_concurrent_reviews(client):
         assert set(executor.map(post_review, requests)) == {201}
 
     assert_cells_equal_recount()
+
+
+@pytest.mark.parametrize("url", ["/places?bbox=11,45,12,46", "/places/nearby?proximity=45,11"])
+def test_misspelled_filter_is_refused(client, url):
+    assert list(client.get(f"{url}&feature[]=ramp").json["errors"]) == ["feature[]"]

@@ -1,5 +1,7 @@
 from typing import Any
 
+from marshmallow import RAISE
+
 from varco.auth.decorators import allow_anonymous
 from varco.coordinates import Coordinates
 from varco.openapi import Blueprint
@@ -14,12 +16,13 @@ from varco.places.list_sql import PlaceFilter
 from varco.places.nearby import fetch_nearby_places
 from varco.places.viewport import Viewport, fetch_viewport
 
+# Unknown parameters are refused: ignoring `feature[]=ramp` would list unsuitable places.
 blueprint = Blueprint("placeLists", __name__)
 
 
 @blueprint.get("/places")
 @allow_anonymous
-@blueprint.arguments(ViewportQuerySchema(), location="query", as_kwargs=True)
+@blueprint.arguments(ViewportQuerySchema(), location="query", as_kwargs=True, unknown=RAISE)
 @blueprint.response(200, ViewportSchema)
 def list_places(bbox: Bounds, **filter_values: Any) -> Viewport:
     """List the pins and clusters of a viewport, at most 100 in all."""
@@ -28,7 +31,7 @@ def list_places(bbox: Bounds, **filter_values: Any) -> Viewport:
 
 @blueprint.get("/places/nearby")
 @allow_anonymous
-@blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True)
+@blueprint.arguments(NearbyQuerySchema(), location="query", as_kwargs=True, unknown=RAISE)
 @blueprint.response(200, NearbyPlacesSchema)
 def list_nearby_places(
     proximity: Coordinates,
