@@ -1,45 +1,15 @@
 import pytest
-from flask import has_app_context
-from flask.testing import FlaskClient
-from flask_migrate import upgrade
 
-from dev.server.mailer import FakeMailer
-from dev.server.photo_storage import FakePhotoStorage
-from dev.server.push_gateway import FakePushGateway
-from dev.server.settings import build_dev_settings
-from tests.database import create_test_database, delete_all_rows
-from varco import create_app
-from varco.adapters import Adapters
-from varco.extensions import db, limiter
-
-
-class IsolatedClient(FlaskClient):
-    """Gives each request its own application context and database session, as in production."""
-
-    def open(self, *args, **kwargs):
-        with self.application.app_context():
-            response = super().open(*args, **kwargs)
-        if has_app_context():
-            db.session.expire_all()
-        return response
-
-
-def create_fake_adapters(photo_directory):
-    return Adapters(FakeMailer(), FakePhotoStorage(photo_directory), FakePushGateway())
+from tests.apps import create_fake_adapters, open_migrated_app
+from tests.database import delete_all_rows
+from varco.extensions import limiter
 
 
 @pytest.fixture(scope="session")
 def session_app(tmp_path_factory):
     """The application on a migrated database. It pushes no context and deletes no rows."""
-    with create_test_database("test") as database_url:
-        adapters = create_fake_adapters(tmp_path_factory.mktemp("photos"))
-        app = create_app(build_dev_settings(database_url), adapters)
-        app.test_client_class = IsolatedClient
-        with app.app_context():
-            upgrade()
+    with open_migrated_app("test", tmp_path_factory.mktemp("photos")) as app:
         yield app
-        with app.app_context():
-            db.engine.dispose()
 
 
 @pytest.fixture

@@ -1,10 +1,8 @@
 import pytest
 
-from dev.server.settings import build_dev_settings, get_database_url
-from tests.conftest import create_fake_adapters
+from dev.server.settings import get_database_url
+from tests.apps import open_app
 from tests.database import create_test_database
-from varco import create_app
-from varco.extensions import db
 
 # The import checks the database before it parses its file, so any file serves.
 COMMANDS = [
@@ -23,12 +21,8 @@ def unmigrated_database_url():
 @pytest.fixture
 def run_command(tmp_path):
     def invoke(database_url, arguments):
-        app = create_app(build_dev_settings(database_url), create_fake_adapters(tmp_path))
-        with app.app_context():
-            result = app.test_cli_runner().invoke(args=arguments)
-            db.session.close()
-            db.engine.dispose()
-        return result
+        with open_app(database_url, tmp_path) as app, app.app_context():
+            return app.test_cli_runner().invoke(args=arguments)
 
     return invoke
 

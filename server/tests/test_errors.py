@@ -3,9 +3,8 @@ import socket
 import pytest
 from sqlalchemy import func, select
 
-from dev.server.settings import build_dev_settings
-from tests.conftest import create_fake_adapters
-from varco import create_app
+from tests.apps import open_app
+from tests.factories import create_auth_headers
 from varco.extensions import db
 
 
@@ -41,6 +40,12 @@ def test_body_without_the_expected_object_is_a_422(client, body):
     assert post_raw_body(client, body).json["code"] == "validation_failed"
 
 
+def test_body_of_another_content_type_is_a_415(client):
+    response = client.patch("/me", data={"displayName": "Marco"}, headers=create_auth_headers())
+
+    assert response.status_code == 415
+
+
 def test_body_over_64_kib_is_a_413(client):
     response = client.post("/auth/request", json={"email": "a" * 64 * 1024})
 
@@ -59,18 +64,14 @@ def test_unreachable_database_is_a_503(tmp_path):
     with socket.socket() as closed_socket:
         closed_socket.bind(("127.0.0.1", 0))
         database_url = f"postgresql://127.0.0.1:{closed_socket.getsockname()[1]}/varco"
-        app = create_app(build_dev_settings(database_url), create_fake_adapters(tmp_path))
 
-        response = app.test_client().get("/health")
+        with open_app(database_url, tmp_path) as app:
+            response = app.test_client().get("/health")
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
 
 
 def test_response_survives_a_connection_lost_after_the_last_query(session_app, tmp_path):
-    settings = build_dev_settings(session_app.config["DATABASE_URL"])
-    app = create_app(settings, create_fake_adapters(tmp_path))
-
-    @app.after_request
     def terminate_connection(response):
         backend_pid = db.session.scalar(select(func.pg_backend_pid()))
         with db.engine.connect() as connection:
@@ -78,4 +79,7 @@ def test_response_survives_a_connection_lost_after_the_last_query(session_app, t
             connection.invalidate()
         return response
 
-    assert app.test_client().get("/health").status_code == 204
+    with open_app(session_app.config["DATABASE_URL"], tmp_path) as app:
+        app.after_request(terminate_connection)
+
+        assert app.test_client().get("/health").status_code == 204

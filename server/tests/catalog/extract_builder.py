@@ -70,17 +70,17 @@ class ExtractBuilder:
         return self.add_node(tags, north, east)
 
     def remove(self, reference):
-        self.root.remove(self._find(reference))
+        self.root.remove(self._find_element(reference))
 
     def set_tag(self, reference, key, value):
-        element = self._find(reference)
+        element = self._find_element(reference)
         for tag in element.findall(f"tag[@k='{key}']"):
             element.remove(tag)
         SubElement(element, "tag", k=key, v=value)
 
     def move_node(self, reference, north, east):
         lat, lng = convert_to_degrees(north, east)
-        self._find(reference).attrib.update(lat=f"{lat:.7f}", lon=f"{lng:.7f}")
+        self._find_element(reference).attrib.update(lat=f"{lat:.7f}", lon=f"{lng:.7f}")
 
     def write(self, file_name="town.osm"):
         path = self.directory / file_name
@@ -98,7 +98,7 @@ class ExtractBuilder:
                 SubElement(element, "tag", k=key, v=value)
         return f"{element_name[0]}{object_id}"
 
-    def _find(self, reference):
+    def _find_element(self, reference):
         return self.root.find(f"*[@id='{reference[1:]}']")
 
 

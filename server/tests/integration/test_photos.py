@@ -18,22 +18,22 @@ def photo(member, review):
     return response.json()
 
 
-def download(url):
+def download_photo(url):
     return requests.get(url, timeout=REQUEST_TIMEOUT_SECONDS)
 
 
 def test_photo_comes_back_upright(photo):
-    assert is_upright(decode_image(download(photo["url"]).content))
+    assert is_upright(decode_image(download_photo(photo["url"]).content))
 
 
 def test_photo_comes_back_without_gps_tags(photo):
-    assert list_metadata_keys(decode_image(download(photo["url"]).content)) == []
+    assert list_metadata_keys(decode_image(download_photo(photo["url"]).content)) == []
 
 
 def test_object_is_private_without_its_signature(photo):
-    object_url, _query = download(photo["url"]).url.split("?")
+    object_url, _query = download_photo(photo["url"]).url.split("?")
 
-    assert download(object_url).status_code == 403
+    assert download_photo(object_url).status_code == 403
 
 
 def test_worker_deletes_the_objects_of_a_deleted_review(stack, member, review, photo):

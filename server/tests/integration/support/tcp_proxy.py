@@ -53,7 +53,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         try:
             if self._fault is not Fault.DOWN:
                 with contextlib.suppress(OSError), self._connect_upstream() as upstream:
-                    self._relay(request, upstream)
+                    self._relay_bytes(request, upstream)
         finally:
             self._clients.discard(request)
 
@@ -66,7 +66,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         upstream.connect(self._upstream_address)
         return upstream
 
-    def _relay(self, client, upstream):
+    def _relay_bytes(self, client, upstream):
         client.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         with selectors.DefaultSelector() as selector:
             selector.register(client, selectors.EVENT_READ, upstream)
