@@ -2,7 +2,11 @@ import * as v from 'valibot';
 
 import {createMemoryStorage} from '@/testing/adapters';
 
-import {readStoredValue, writeStoredValue} from './storedValue';
+import {
+  createListSchema,
+  readStoredValue,
+  writeStoredValue,
+} from './storedValue';
 
 const storedNames = {
   key: 'names',
@@ -37,5 +41,16 @@ describe('readStoredValue', () => {
     storage.setItem('names', text);
 
     expect(readStoredValue(storage, storedNames)).toEqual([]);
+  });
+});
+
+describe('createListSchema', () => {
+  it('keeps the valid items around an invalid one', () => {
+    const schema = createListSchema(v.string());
+
+    expect(v.parse(schema, ['Giulia', 7, 'Marta'])).toEqual([
+      'Giulia',
+      'Marta',
+    ]);
   });
 });

@@ -12,6 +12,21 @@ export interface StoredValue<Value> {
   migrations?: Record<number, (value: unknown) => unknown>;
 }
 
+/** Drops the invalid items of a list, where `v.array` would reject the valid ones with them. */
+export function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.array(v.unknown()),
+    v.transform(items =>
+      items.flatMap(item => {
+        const result = v.safeParse(itemSchema, item);
+        return result.success ? [result.output] : [];
+      }),
+    ),
+  );
+}
+
 const envelopeSchema = v.object({version: v.number(), value: v.unknown()});
 
 function decodeValue<Value>(

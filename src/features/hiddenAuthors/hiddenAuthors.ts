@@ -2,6 +2,7 @@ import {atom} from 'jotai';
 import * as v from 'valibot';
 
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 export interface HiddenAuthor {
   userId: string;
@@ -11,7 +12,9 @@ export interface HiddenAuthor {
 export const hiddenAuthorsAtom = createPersistedAtom<HiddenAuthor[]>({
   key: 'hiddenAuthors',
   version: 1,
-  schema: v.array(v.object({userId: v.string(), authorName: v.string()})),
+  schema: createListSchema(
+    v.object({userId: v.string(), authorName: v.string()}),
+  ),
   defaultValue: [],
 });
 

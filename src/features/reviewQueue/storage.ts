@@ -1,10 +1,10 @@
 /** The stored drafts and queue entries of every member of this phone. */
 import {type Getter, atom} from 'jotai';
-import * as v from 'valibot';
 
 import type {LocalPhoto} from '@/adapters/photoPicker/types';
 import {adaptersAtom} from '@/atoms/adapters';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 import {
   type QueuedReview,
@@ -16,14 +16,14 @@ import {
 const storedDraftsAtom = createPersistedAtom<ReviewDraft[]>({
   key: 'reviewDrafts',
   version: 1,
-  schema: v.array(reviewDraftSchema),
+  schema: createListSchema(reviewDraftSchema),
   defaultValue: [],
 });
 
 const storedEntriesAtom = createPersistedAtom<QueuedReview[]>({
   key: 'reviewQueue',
   version: 1,
-  schema: v.array(queuedReviewSchema),
+  schema: createListSchema(queuedReviewSchema),
   defaultValue: [],
 });
 

@@ -51,6 +51,25 @@ describe('posts a review exactly once', () => {
     expect(mockServer.history.post).toHaveLength(1);
   });
 
+  it('after a restart with a corrupt entry beside it', async () => {
+    const server = startReviewServer();
+    const {store, adapters} = await renderQueue();
+    await setOnline(false);
+    await submitReview(store);
+    await screen.unmount();
+    const value = [{memberId: 7}, ...store.get(allEntriesAtom)];
+    adapters.keyValueStorage.setItem(
+      'reviewQueue',
+      JSON.stringify({version: 1, value}),
+    );
+    await setOnline(true);
+
+    const restarted = await renderQueue({adapters});
+    await advanceTime();
+
+    expectPostedOnce(server, restarted.store);
+  });
+
   it('after a lost response', async () => {
     const server = startReviewServer();
     server.failNext('create', 'lostResponse');

@@ -7,6 +7,7 @@ import {
   SuggestionType,
 } from '@/api/generated/model';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 export const MAX_RECENT_SEARCH_COUNT = 8;
 
@@ -14,7 +15,7 @@ export const MAX_RECENT_SEARCH_COUNT = 8;
 export const recentSearchesAtom = createPersistedAtom<Suggestion[]>({
   key: 'recentSearches',
   version: 1,
-  schema: v.array(
+  schema: createListSchema(
     v.object({
       type: v.enum(SuggestionType),
       name: v.nullable(v.string()),

@@ -11,6 +11,7 @@ import {
 } from '@/api/generated/model';
 import {accessDetailsSchema, publicPlaceSchema} from '@/api/storedSchemas';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 export const MAX_CACHED_CARD_COUNT = 50;
 
@@ -48,7 +49,7 @@ const reviewSchema = v.object({
 export const cachedCardsAtom = createPersistedAtom<Place[]>({
   key: 'cachedCards',
   version: 1,
-  schema: v.array(
+  schema: createListSchema(
     v.object({
       ...publicPlaceSchema.entries,
       ownReview: v.nullable(reviewSchema),

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type {PlaceSummary} from '@/api/generated/model';
 import {placeSummarySchema} from '@/api/storedSchemas';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 const MAX_DESTINATION_COUNT = 30;
 
@@ -20,7 +21,7 @@ export interface RecentDestination {
 export const recentDestinationsAtom = createPersistedAtom<RecentDestination[]>({
   key: 'recentDestinations',
   version: 1,
-  schema: v.array(
+  schema: createListSchema(
     v.object({place: placeSummarySchema, navigatedAt: v.number()}),
   ),
   defaultValue: [],

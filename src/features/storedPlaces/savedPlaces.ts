@@ -4,12 +4,13 @@ import * as v from 'valibot';
 import type {PublicPlace} from '@/api/generated/model';
 import {publicPlaceSchema} from '@/api/storedSchemas';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
+import {createListSchema} from '@/atoms/storedValue';
 
 /** Most recently saved first. Whole cards, so that they open offline after leaving the cache. */
 export const savedPlacesAtom = createPersistedAtom<PublicPlace[]>({
   key: 'savedPlaces',
   version: 1,
-  schema: v.array(publicPlaceSchema),
+  schema: createListSchema(publicPlaceSchema),
   defaultValue: [],
 });
 
