@@ -1,4 +1,5 @@
 import {useMemberRefresh} from '@/features/account/useMemberRefresh';
+import {useTokenRevocation} from '@/features/account/useTokenRevocation';
 import {useNavigationAppSync} from '@/features/directions/useNavigationAppSync';
 import {useLivePlaceUpdates} from '@/features/liveUpdates/useLivePlaceUpdates';
 import {useLocationTracking} from '@/features/location/useLocationTracking';
@@ -9,6 +10,7 @@ import {useReviewQueueSync} from '@/features/reviewQueue/useReviewQueueSync';
 export function BackgroundTasks() {
   useLocationTracking();
   useMemberRefresh();
+  useTokenRevocation();
   useReviewQueueSync();
   useNotificationSync();
   useLivePlaceUpdates();

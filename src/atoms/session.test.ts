@@ -7,7 +7,9 @@ import {
   isSessionRestoredAtom,
   memberIdAtom,
   restoreSessionAtom,
+  signOutAtom,
   startSessionAtom,
+  tokenAtom,
 } from './session';
 
 const user = buildUser();
@@ -36,6 +38,16 @@ describe('restoreSessionAtom', () => {
     await createAppStore(adapters).set(restoreSessionAtom);
 
     expect(await adapters.tokenStorage.getToken()).toBeNull();
+  });
+
+  it('stays signed out while the token awaits revocation', async () => {
+    const adapters = createTestAdapters();
+    (await createSignedInStore(adapters)).set(signOutAtom);
+    const store = createAppStore(adapters);
+
+    await store.set(restoreSessionAtom);
+
+    expect(store.get(tokenAtom)).toBeNull();
   });
 
   it('completes when the keychain is unreadable', async () => {

@@ -23,6 +23,14 @@ const storedMemberAtom = createPersistedAtom<Member | null>({
   defaultValue: null,
 });
 
+/** True from a sign-out until the server has revoked the token, which stays in the keychain meanwhile. */
+export const isRevocationPendingAtom = createPersistedAtom({
+  key: 'isRevocationPending',
+  version: 1,
+  schema: v.boolean(),
+  defaultValue: false,
+});
+
 const sessionTokenAtom = atom<string | null>(null);
 
 export const tokenAtom = atom(get => get(sessionTokenAtom));
@@ -42,11 +50,11 @@ export const isSignInRequiredAtom = atom(false);
 export const restoreSessionAtom = atom(null, async (get, set) => {
   const {tokenStorage} = get(adaptersAtom);
   try {
-    if (get(storedMemberAtom) === null) {
+    if (get(storedMemberAtom) !== null) {
+      set(sessionTokenAtom, await tokenStorage.getToken());
+    } else if (!get(isRevocationPendingAtom)) {
       // The iOS keychain survives a reinstall; the stored member does not.
       await tokenStorage.clearToken();
-    } else {
-      set(sessionTokenAtom, await tokenStorage.getToken());
     }
   } catch {
     // An unreadable keychain starts the app signed out.
@@ -58,6 +66,7 @@ export const restoreSessionAtom = atom(null, async (get, set) => {
 export const startSessionAtom = atom(
   null,
   async (get, set, {token, user}: {token: string; user: Member}) => {
+    set(isRevocationPendingAtom, false);
     await get(adaptersAtom).tokenStorage.setToken(token);
     set(storedMemberAtom, user);
     set(sessionTokenAtom, token);
@@ -71,6 +80,14 @@ export const updateMemberAtom = atom(null, (get, set, user: Member) => {
   }
 });
 
+/** Ends a session whose token the server still accepts. `useTokenRevocation` revokes it. */
+export const signOutAtom = atom(null, (_, set) => {
+  set(sessionTokenAtom, null);
+  set(storedMemberAtom, null);
+  set(isRevocationPendingAtom, true);
+});
+
+/** Ends a session whose token the server no longer accepts. */
 export const endSessionAtom = atom(null, async (get, set) => {
   set(sessionTokenAtom, null);
   set(storedMemberAtom, null);

@@ -7,17 +7,20 @@ import {useSetAtom} from 'jotai';
 
 import {useApi} from '@/api/ApiProvider';
 import {SESSION_QUERY_KEY} from '@/api/queryClient';
+import {endSessionAtom} from '@/atoms/session';
 
-import {forgetMemberAtom} from './forgetMember';
+import {clearMemberDataAtom} from './memberData';
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const forgetMember = useSetAtom(forgetMemberAtom);
+  const clearMemberData = useSetAtom(clearMemberDataAtom);
+  const endSession = useSetAtom(endSessionAtom);
   return useMutation({
     mutationFn: async () => {
       await api.deleteMe();
-      await forgetMember();
+      clearMemberData();
+      await endSession();
       // Pins and rows still count the deleted reviews.
       void queryClient.invalidateQueries({
         predicate: query => query.queryKey[0] !== SESSION_QUERY_KEY,

@@ -1,17 +1,15 @@
-import {type UseMutationResult, useMutation} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 
-import {useApi} from '@/api/ApiProvider';
+import {signOutAtom} from '@/atoms/session';
 
-import {forgetMemberAtom} from './forgetMember';
+import {clearMemberDataAtom} from './memberData';
 
-/** Works offline: the phone holds the only copy of the token, and deletes it first. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  const api = useApi();
-  const forgetMember = useSetAtom(forgetMemberAtom);
-  return useMutation({
-    mutationFn: async () => {
-      await Promise.allSettled([forgetMember(), api.revokeToken()]);
-    },
-  });
+/** Returns `signOut`, which needs no connection. */
+export function useSignOut(): () => void {
+  const clearMemberData = useSetAtom(clearMemberDataAtom);
+  const signOut = useSetAtom(signOutAtom);
+  return () => {
+    clearMemberData();
+    signOut();
+  };
 }

@@ -1,9 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {memberIdAtom} from '@/atoms/session';
+import {enqueueReviewAtom} from '@/features/reviewQueue/queue';
+import {allEntriesAtom} from '@/features/reviewQueue/storage';
 import {pressButton} from '@/testing/actions';
 import {buildUser} from '@/testing/factories';
 import {mockServer, renderScreen} from '@/testing/render';
+import {buildDraft} from '@/testing/reviewQueue';
 
 const member = buildUser();
 
@@ -45,24 +48,44 @@ describe('menu', () => {
 });
 
 describe('sign-out', () => {
+  async function expectTokenDeleted(adapters) {
+    await waitFor(async () =>
+      expect(await adapters.tokenStorage.getToken()).toBeNull(),
+    );
+  }
+
   it('revokes the token', async () => {
     mockServer.onDelete('/auth/token').reply(204);
     await renderScreen('Profile', {member});
 
     await signOut();
 
+    await waitFor(() => expect(mockServer.history.delete).toHaveLength(1));
     expect(mockServer.history.delete[0].headers.Authorization).toBe(
       `Bearer token-${member.id}`,
     );
   });
 
-  it('deletes the stored token when the server is unreachable', async () => {
-    mockServer.onDelete('/auth/token').networkError();
+  it.each([204, 401])('deletes the stored token after a %i', async status => {
+    mockServer.onDelete('/auth/token').reply(status);
     const {adapters} = await renderScreen('Profile', {member});
 
     await signOut();
 
-    expect(await adapters.tokenStorage.getToken()).toBeNull();
+    await expectTokenDeleted(adapters);
+  });
+
+  it('revokes the token at the next launch when the server was unreachable', async () => {
+    mockServer.onDelete('/auth/token').networkErrorOnce();
+    const {adapters} = await renderScreen('Profile', {member});
+    await signOut();
+    await screen.unmount();
+    mockServer.onDelete('/auth/token').reply(204);
+
+    await renderScreen('Profile', {adapters});
+
+    await expectTokenDeleted(adapters);
+    expect(mockServer.history.delete).toHaveLength(2);
   });
 
   it('closes the socket', async () => {
@@ -83,6 +106,40 @@ describe('sign-out', () => {
     expect(
       queryClient.getQueriesData({queryKey: ['session', member.id]}),
     ).toEqual([]);
+  });
+});
+
+describe('sign-out with a queued review', () => {
+  async function openSignOutSheet() {
+    mockServer.onPost('/reviews').networkError();
+    const context = await renderScreen('Profile', {
+      member,
+      initializeStore: store => store.set(enqueueReviewAtom, buildDraft()),
+    });
+    await pressButton('Sign out');
+    return context;
+  }
+
+  it('warns that the review will be lost', async () => {
+    await openSignOutSheet();
+
+    expect(screen.getByText(/^1 review hasn’t been sent/)).toBeOnTheScreen();
+  });
+
+  it('keeps the review on Cancel', async () => {
+    const {store} = await openSignOutSheet();
+
+    await pressButton('Cancel');
+
+    expect(store.get(allEntriesAtom)).toHaveLength(1);
+  });
+
+  it('discards the review on confirmation', async () => {
+    const {store} = await openSignOutSheet();
+
+    await pressButton('Discard and sign out');
+
+    expect(store.get(allEntriesAtom)).toEqual([]);
   });
 });
 

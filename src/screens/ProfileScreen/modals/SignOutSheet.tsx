@@ -17,7 +17,7 @@ export function SignOutSheet({onCancel}: {onCancel: () => void}) {
         hasQueuedReviews ? t('signOut.queued', {count}) : t('signOut.message')
       }
       confirmTitle={t(hasQueuedReviews ? 'signOut.discard' : 'signOut.action')}
-      onConfirm={() => signOut.mutate()}
+      onConfirm={signOut}
       onCancel={onCancel}
     />
   );

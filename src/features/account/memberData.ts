@@ -1,18 +1,17 @@
 import {atom} from 'jotai';
 
 import {adaptersAtom} from '@/atoms/adapters';
-import {endSessionAtom, memberIdAtom} from '@/atoms/session';
+import {memberIdAtom} from '@/atoms/session';
 import {clearDisplayedNotifications} from '@/features/notifications/display';
 import {clearReviewQueueAtom} from '@/features/reviewQueue/queue';
 import {clearMemberPlacesAtom} from '@/features/storedPlaces/storedPlaces';
 
-/** Drops the member's data from the phone. What a visitor can also store, such as needs, stays. */
-export const forgetMemberAtom = atom(null, async (get, set) => {
+/** Drops the signed-in member's data. What a visitor can also store, such as needs, stays. */
+export const clearMemberDataAtom = atom(null, (get, set) => {
   const memberId = get(memberIdAtom);
   if (memberId !== null) {
     set(clearReviewQueueAtom, memberId);
   }
   set(clearMemberPlacesAtom);
-  await set(endSessionAtom);
-  await clearDisplayedNotifications(get(adaptersAtom));
+  void clearDisplayedNotifications(get(adaptersAtom));
 });
