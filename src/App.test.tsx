@@ -62,6 +62,18 @@ describe('external navigation', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides an open sheet while another screen is on top', async () => {
+    const {adapters} = await renderScreen('Map');
+    await pressButton('Filters');
+    await screen.findByRole('heading', {name: 'Filters'});
+
+    await act(() =>
+      adapters.pushGateway.onPress.emit('varco://places-to-review'),
+    );
+
+    expect(screen.container.queryAll(({type}) => type === 'Modal')).toEqual([]);
+  });
+
   it('opens Sign-in on a 401', async () => {
     mockServer.onGet('/me').reply(401, {code: 'unauthorized'});
 

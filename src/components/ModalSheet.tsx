@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -31,8 +32,11 @@ export function ModalSheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal would cover the screen that a 401 or a link opens above this one.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
@@ -23,12 +24,14 @@ const onDismiss = jest.fn();
 async function openPicker() {
   await render(
     <I18nextProvider i18n={createI18n(['en'])}>
-      <NativeDatePicker
-        value="2026-03-10"
-        maximumDate="2026-03-15"
-        onSelect={onSelect}
-        onDismiss={onDismiss}
-      />
+      <NavigationContainer>
+        <NativeDatePicker
+          value="2026-03-10"
+          maximumDate="2026-03-15"
+          onSelect={onSelect}
+          onDismiss={onDismiss}
+        />
+      </NavigationContainer>
     </I18nextProvider>,
   );
   return (isIos ? DateTimePicker : DateTimePickerAndroid.open).mock.calls[0][0];

@@ -9,7 +9,6 @@ interface SwitchRowProps {
   description?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row toggles; the system switch alone is smaller than a 48 dp target. */
@@ -18,19 +17,14 @@ export function SwitchRow({
   description,
   isOn,
   onChange,
-  isDisabled = false,
 }: SwitchRowProps) {
   return (
     <TouchTarget
       role="switch"
       label={description ? `${title}. ${description}` : title}
       aria-checked={isOn}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className={clsx(
-        'flex-row items-center gap-4 py-3.5',
-        isDisabled ? 'opacity-40' : 'opacity-100',
-      )}>
+      className="flex-row items-center gap-4 py-3.5">
       <View className="flex-1">
         <Text weight="medium">{title}</Text>
         {description && (

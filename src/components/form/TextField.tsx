@@ -17,7 +17,6 @@ interface TextFieldProps extends Omit<
   error?: string;
   /** Drawn under the field, such as "120 / 1,000". */
   counter?: string;
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -25,7 +24,6 @@ export function TextField({
   hint,
   error,
   counter,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const colors = useThemeColors();
@@ -42,10 +40,7 @@ export function TextField({
         placeholderTextColor={colors['text-secondary']}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setIsFocused(false)}
         className={clsx(
           'rounded-field border-[1.5px] bg-surface px-4 py-3 font-regular text-body text-text',
           inputProps.multiline ? 'min-h-32' : 'min-h-14',
