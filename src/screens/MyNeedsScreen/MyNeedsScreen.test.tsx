@@ -32,6 +32,15 @@ it('saves a visitor’s answers, including changes to pre-filled ones', async ()
   });
 });
 
+it('asks before discarding changed answers', async () => {
+  await renderScreen('MyNeeds');
+  await pressControl('radio', /^Power wheelchair/);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 it('clears the profile after a confirmation', async () => {
   const {store} = await renderScreen('MyNeeds', {
     initializeStore: appStore => appStore.set(needsProfileAtom, INITIAL_NEEDS),

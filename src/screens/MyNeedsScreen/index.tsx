@@ -8,36 +8,38 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {LeaveSheet} from '@/features/leaveGuard/LeaveSheet';
+import {useLeaveGuard} from '@/features/leaveGuard/useLeaveGuard';
 import {
   INITIAL_NEEDS,
   type NeedsProfile,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
 import {useToast} from '@/hooks/useToast';
-import type {ScreenProps} from '@/navigation/types';
 
 import {ClearNeedsButton} from './components/ClearNeedsButton';
 import {EntranceSection} from './sections/EntranceSection';
 import {FacilitiesSection} from './sections/FacilitiesSection';
 import {MobilityAidSection} from './sections/MobilityAidSection';
 
-export function MyNeedsScreen({navigation}: ScreenProps<'MyNeeds'>) {
+export function MyNeedsScreen() {
   const {t} = useTranslation(['needs', 'common']);
   const showToast = useToast();
   const [savedNeeds, setSavedNeeds] = useAtom(needsProfileAtom);
   const form = useForm<NeedsProfile>({
     defaultValues: savedNeeds ?? INITIAL_NEEDS,
   });
+  const {isAsking, leave, stay} = useLeaveGuard(form.formState.isDirty);
 
   const saveNeeds = form.handleSubmit(needs => {
     setSavedNeeds(needs);
     showToast(t('saved'));
-    navigation.goBack();
+    leave();
   });
 
   const clearNeeds = () => {
     setSavedNeeds(null);
-    navigation.goBack();
+    leave();
   };
 
   return (
@@ -56,6 +58,7 @@ export function MyNeedsScreen({navigation}: ScreenProps<'MyNeeds'>) {
           </View>
         </FormProvider>
       </ScreenScrollView>
+      {isAsking && <LeaveSheet onConfirm={leave} onCancel={stay} />}
     </Screen>
   );
 }

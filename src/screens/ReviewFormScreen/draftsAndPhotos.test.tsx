@@ -64,12 +64,12 @@ describe('the draft', () => {
     expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue('');
   });
 
-  it('stays when the member answers Keep writing', async () => {
+  it('stays when the member answers Keep editing', async () => {
     await openForm();
     await typeText('My words');
 
     await pressButton('Close');
-    await pressButton('Keep writing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('My words');
   });

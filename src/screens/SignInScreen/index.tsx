@@ -72,6 +72,7 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
         <CodeStep
           email={pending.email}
           onResend={() => startCodeStep(pending.email)}
+          onBack={changeEmail}
         />
       </Screen>
     );

@@ -19,9 +19,9 @@ export function MobilityAidSection() {
 
   const selectAid = (mobilityAid: MobilityAid) => {
     const {stepTolerance, minDoorWidthCm} = NEEDS_BY_MOBILITY_AID[mobilityAid];
-    setValue('mobilityAid', mobilityAid);
-    setValue('stepTolerance', stepTolerance);
-    setValue('minDoorWidthCm', minDoorWidthCm);
+    setValue('mobilityAid', mobilityAid, {shouldDirty: true});
+    setValue('stepTolerance', stepTolerance, {shouldDirty: true});
+    setValue('minDoorWidthCm', minDoorWidthCm, {shouldDirty: true});
   };
 
   return (

@@ -11,6 +11,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {codeFormSchema} from '@/features/signIn/validation';
+import {useHardwareBack} from '@/hooks/useHardwareBack';
 
 import {CodeField} from '../components/CodeField';
 import {RequestErrorNotice} from '../components/RequestErrorNotice';
@@ -19,9 +20,10 @@ import {StepIntro} from '../components/StepIntro';
 interface CodeStepProps {
   email: string;
   onResend: () => void;
+  onBack: () => void;
 }
 
-export function CodeStep({email, onResend}: CodeStepProps) {
+export function CodeStep({email, onResend, onBack}: CodeStepProps) {
   const {t} = useTranslation(['signIn', 'common']);
   const verification = useVerifyCodeMutation();
   const resend = useRequestCodeMutation();
@@ -31,6 +33,7 @@ export function CodeStep({email, onResend}: CodeStepProps) {
     reValidateMode: 'onSubmit',
   });
   const {field, fieldState} = useController({control, name: 'code'});
+  useHardwareBack(onBack);
 
   const highlightCode = (error: Error) => {
     const {status, code} = parseRequestFailure(error);
