@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   useInfiniteQuery,
@@ -32,6 +33,18 @@ function mergePages({pages}: InfiniteData<MyReviewPage>): MyReviews {
     reviews: pages.flatMap(page => page.reviews),
     totalCount: pages[0]?.totalCount ?? 0,
   };
+}
+
+/** Searches the pages of My reviews that have loaded, without a request. */
+export function findLoadedReview(
+  queryClient: QueryClient,
+  memberId: string,
+  placeId: string,
+): MyReview | undefined {
+  return queryClient
+    .getQueryData<InfiniteData<MyReviewPage>>(buildMyReviewsKey(memberId))
+    ?.pages.flatMap(page => page.reviews)
+    .find(review => review.placeId === placeId);
 }
 
 /** Disabled for a visitor. */

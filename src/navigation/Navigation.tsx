@@ -9,6 +9,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ComponentType, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useResumedReviewForm} from '@/features/reviews/useResumedReviewForm';
 import {useResumedSignIn} from '@/features/signIn/useResumedSignIn';
 import {COLORS, type ColorSchemeName} from '@/theme/tokens';
 import {useColorSchemeName} from '@/theme/useTheme';
@@ -45,6 +46,7 @@ export function Navigation({initialState}: {initialState?: InitialState}) {
   const readyNavigation = isReady ? navigationRef : null;
   useExternalNavigation(readyNavigation);
   useResumedSignIn(readyNavigation);
+  useResumedReviewForm(readyNavigation);
   return (
     <NavigationContainer
       ref={navigationRef}

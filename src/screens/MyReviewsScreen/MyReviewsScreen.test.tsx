@@ -76,3 +76,13 @@ it('opens Edit from a row', async () => {
 
   expect(await screen.findByText('Edit your review')).toBeOnTheScreen();
 });
+
+it('opens Edit from a row whose card cannot load', async () => {
+  serveMyReview({text: 'My words'});
+  mockServer.onGet(/^\/places\//).networkError();
+  await renderMyReviews();
+
+  await pressButton(ROW_NAME);
+
+  expect(await screen.findByDisplayValue('My words')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import {expireSessionAtom} from '@/atoms/session';
 import {allDraftsAtom} from '@/features/reviewQueue/storage';
 import {pressButton} from '@/testing/actions';
 import {buildUser} from '@/testing/factories';
-import {mockServer} from '@/testing/render';
+import {mockServer, renderScreen} from '@/testing/render';
 import {
   TEXT_LABEL,
   renderForm,
@@ -40,6 +40,21 @@ describe('the draft', () => {
     await screen.unmount();
 
     await renderForm({adapters});
+
+    expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue(
+      'My words',
+    );
+  });
+
+  it('reopens when the app was ended while the camera was open', async () => {
+    const {adapters} = await openForm();
+    await typeText('My words');
+    adapters.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+    await pressButton('Entrance, add a photo');
+    await pressButton('Take a photo');
+    await screen.unmount();
+
+    await renderScreen('Map', {adapters});
 
     expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue(
       'My words',

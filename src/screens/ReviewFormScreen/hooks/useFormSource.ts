@@ -1,10 +1,11 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import {type UseQueryResult, useQueryClient} from '@tanstack/react-query';
 import {useAtomValue, useStore} from 'jotai';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import * as v from 'valibot';
 
-import type {Place, Review} from '@/api/generated/model';
+import type {MyReview, Place, Review} from '@/api/generated/model';
+import {findLoadedReview} from '@/api/reviews';
 import {namedPlaceSchema} from '@/api/storedSchemas';
 import type {AppStore} from '@/atoms/adapters';
 import {memberIdAtom} from '@/atoms/session';
@@ -36,6 +37,8 @@ interface SourceRequest {
   memberId: string;
   placeId: string;
   card: Place | undefined;
+  /** From My reviews. It stands in for a card that cannot load. */
+  listedReview: MyReview | undefined;
   /** False while a request may still show that the member has a review. */
   isCardSettled: boolean;
 }
@@ -43,12 +46,12 @@ interface SourceRequest {
 /** A draft takes precedence over a queue entry, and an entry over the posted review. */
 function findSource(
   store: AppStore,
-  {memberId, placeId, card, isCardSettled}: SourceRequest,
+  {memberId, placeId, card, listedReview, isCardSettled}: SourceRequest,
 ): FormSource | null {
   const key = {memberId, place: {id: placeId}};
   const draft = store.get(allDraftsAtom).find(item => hasSameKey(item, key));
   const entry = store.get(allEntriesAtom).find(item => hasSameKey(item, key));
-  const review = card?.ownReview ?? null;
+  const review = card ? card.ownReview : (listedReview ?? null);
   const savedValues =
     entry?.values ?? (review ? extractValues(review) : createEmptyValues());
 
@@ -64,7 +67,9 @@ function findSource(
 
   // Offline, a card can open from its pin alone.
   const place =
-    card ?? store.get(lastPinsAtom).places.find(({id}) => id === placeId);
+    card ??
+    listedReview?.place ??
+    store.get(lastPinsAtom).places.find(({id}) => id === placeId);
   if (!isCardSettled || place === undefined) {
     return null;
   }
@@ -88,6 +93,7 @@ export function useFormSource(
   placeQuery: UseQueryResult<Place>,
 ): FormSource | null {
   const store = useStore();
+  const queryClient = useQueryClient();
   const memberId = useAtomValue(memberIdAtom);
   const isOnline = useIsOnline();
   const [source, setSource] = useState<FormSource | null>(null);
@@ -99,8 +105,13 @@ export function useFormSource(
   ) {
     return source;
   }
-  const isCardSettled = isFetchedAfterMount || !isOnline;
-  const newSource = findSource(store, {memberId, placeId, card, isCardSettled});
+  const newSource = findSource(store, {
+    memberId,
+    placeId,
+    card,
+    listedReview: findLoadedReview(queryClient, memberId, placeId),
+    isCardSettled: isFetchedAfterMount || !isOnline,
+  });
   if (newSource !== source) {
     setSource(newSource);
   }

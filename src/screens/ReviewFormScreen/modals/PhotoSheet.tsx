@@ -1,3 +1,4 @@
+import {useSetAtom} from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -12,10 +13,12 @@ import {Button} from '@/components/Button';
 import {ErrorNotice} from '@/components/ErrorNotice';
 import {MenuRow} from '@/components/MenuRow';
 import {ModalSheet} from '@/components/ModalSheet';
+import {photoPickerPlaceIdAtom} from '@/features/reviews/useResumedReviewForm';
 
 const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 
 interface PhotoSheetProps {
+  placeId: string;
   label: PhotoLabel;
   hasPhoto: boolean;
   /** Null removes the photo. */
@@ -25,6 +28,7 @@ interface PhotoSheetProps {
 
 /** Stays open under the system's picker: iOS would dismiss the picker with the sheet. */
 export function PhotoSheet({
+  placeId,
   label,
   hasPhoto,
   onChange,
@@ -32,18 +36,21 @@ export function PhotoSheet({
 }: PhotoSheetProps) {
   const {t} = useTranslation(['review', 'card']);
   const {photoPicker, linking} = useAdapters();
-  const [problem, setProblem] = useState<
+  const setPickerPlaceId = useSetAtom(photoPickerPlaceIdAtom);
+  const [errorKey, setErrorKey] = useState<
     'denied' | 'unavailable' | 'refusal.tooLarge'
   >();
   const labelText = t(`card:photos.label.${label}`);
 
   const pickPhoto = async (source: PhotoSource) => {
-    setProblem(undefined);
+    setErrorKey(undefined);
+    setPickerPlaceId(placeId);
     const result = await photoPicker.pickPhoto(source);
+    setPickerPlaceId(null);
     if (result.status !== 'picked') {
-      setProblem(result.status === 'cancelled' ? undefined : result.status);
+      setErrorKey(result.status === 'cancelled' ? undefined : result.status);
     } else if (result.photo.byteCount > MAX_PHOTO_BYTES) {
-      setProblem('refusal.tooLarge');
+      setErrorKey('refusal.tooLarge');
       await photoPicker.deletePhoto(result.photo);
     } else {
       onChange(result.photo);
@@ -54,10 +61,10 @@ export function PhotoSheet({
     <ModalSheet
       title={t('photos.sheetTitle', {label: labelText})}
       onClose={onClose}>
-      {problem && (
+      {errorKey && (
         <View className="gap-2 px-gutter pb-2">
-          <ErrorNotice message={t(`photos.${problem}`, {label: labelText})} />
-          {problem === 'denied' && (
+          <ErrorNotice message={t(`photos.${errorKey}`, {label: labelText})} />
+          {errorKey === 'denied' && (
             <Button
               variant="secondary"
               title={t('photos.openSettings')}
@@ -69,12 +76,12 @@ export function PhotoSheet({
       <MenuRow
         icon={Camera}
         title={t('photos.camera')}
-        onPress={() => pickPhoto('camera')}
+        onPress={() => void pickPhoto('camera')}
       />
       <MenuRow
         icon={Images}
         title={t('photos.library')}
-        onPress={() => pickPhoto('library')}
+        onPress={() => void pickPhoto('library')}
       />
       {hasPhoto && (
         <MenuRow

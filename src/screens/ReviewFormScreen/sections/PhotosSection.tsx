@@ -14,7 +14,12 @@ import type {QueuedReview} from '@/features/reviewQueue/schemas';
 import {PhotoSlot} from '../components/PhotoSlot';
 import {PhotoSheet} from '../modals/PhotoSheet';
 
-export function PhotosSection({entry}: {entry: QueuedReview | undefined}) {
+interface PhotosSectionProps {
+  placeId: string;
+  entry: QueuedReview | undefined;
+}
+
+export function PhotosSection({placeId, entry}: PhotosSectionProps) {
   const {t} = useTranslation('review');
   const {field} = useController<ReviewValues, 'photos'>({name: 'photos'});
   const [openLabel, setOpenLabel] = useState<PhotoLabel | null>(null);
@@ -45,6 +50,7 @@ export function PhotosSection({entry}: {entry: QueuedReview | undefined}) {
       </View>
       {openLabel && (
         <PhotoSheet
+          placeId={placeId}
           label={openLabel}
           hasPhoto={findPhoto(openLabel) !== undefined}
           onChange={file => replacePhoto(openLabel, file)}

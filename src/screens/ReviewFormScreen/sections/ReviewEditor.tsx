@@ -107,7 +107,7 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
         <SectionBand />
         <FeaturesSection />
         <SectionBand />
-        <PhotosSection entry={entry} />
+        <PhotosSection placeId={draft.place.id} entry={entry} />
         <SectionBand />
         <VisitSection />
         {entry && !entry.isContentSaved && !isSending && (
