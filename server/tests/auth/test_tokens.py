@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.api_calls import get_card
 from tests.factories import create_auth_headers, create_member, create_moderator, create_review
 from varco.auth.tokens import SESSION_LIFETIME
 from varco.clock import get_current_time
@@ -77,9 +76,12 @@ def test_role_is_read_on_each_request(client):
     assert client.get("/mod/reports", headers=headers).status_code == 403
 
 
-def test_revoked_token_opens_a_card_as_a_visitor(client):
+@pytest.mark.parametrize("path_suffix", ["", "/reviews"], ids=["card", "reviews"])
+def test_revoked_token_is_refused_where_visitors_are_allowed(client, path_suffix):
     review = create_review()
     headers = create_auth_headers(review.author)
     client.delete("/auth/token", headers=headers)
 
-    assert get_card(client, review.place_id, headers)["ownReview"] is None
+    response = client.get(f"/places/{review.place_id}{path_suffix}", headers=headers)
+
+    assert response.status_code == 401

@@ -32,7 +32,7 @@ def allow_anonymous(view: View) -> View:
 
 
 def allow_visitor(view: View) -> View:
-    """Identify a member if the token is valid; treat anyone else as a visitor."""
+    """Treat a request without a token as a visitor's. An invalid token is still a 401."""
     return _authenticate_view(view, AccessLevel.OPTIONAL_MEMBER, [{}, BEARER_SECURITY])
 
 
@@ -64,7 +64,8 @@ def _authenticate_view(
     @wraps(view)
     def authenticate(*args: Any, **kwargs: Any) -> Any:
         g.auth_session = _find_request_session()
-        if g.auth_session is None and access_level is not AccessLevel.OPTIONAL_MEMBER:
+        is_visitor = access_level is AccessLevel.OPTIONAL_MEMBER and request.authorization is None
+        if g.auth_session is None and not is_visitor:
             raise UnauthorizedError
         if access_level is AccessLevel.MODERATOR and get_current_user().role is not Role.MODERATOR:
             raise ForbiddenError("The moderator role is required")
