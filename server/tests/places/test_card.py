@@ -186,3 +186,20 @@ def test_recompute_applies_changed_openstreetmap_values(client, place):
     db.session.commit()
 
     assert get_entrance(client, place)["resolvedAnswer"] == "unknown"
+
+
+def test_reported_review_alone_gives_no_detail(client):
+    review = create_review(step_free=Answer.NO, entrance_steps=EntranceSteps.SINGLE_LOW_STEP)
+
+    create_report(review)
+
+    assert get_card(client, review.place_id)["details"]["entranceSteps"] is None
+
+
+def test_reported_review_still_restricts_a_detail(client):
+    place = create_review(step_free=Answer.NO, entrance_steps=EntranceSteps.SINGLE_LOW_STEP).place
+    review = create_review(place, step_free=Answer.NO, entrance_steps=EntranceSteps.MULTIPLE_STEPS)
+
+    create_report(review)
+
+    assert get_card(client, place.id)["details"]["entranceSteps"] == "multipleSteps"

@@ -18,16 +18,16 @@ OVERPASS_ERROR_PATTERN = re.compile(rb"<remark>\s*(runtime error[^<\r\n]*)")
 def find_deleted_provider_ids(path: Path) -> set[str]:
     return {
         f"osm:{element_name.decode()[0]}{object_id.decode()}"
-        for element_name, object_id in _find_all(DELETED_OBJECT_PATTERN, path)
+        for element_name, object_id in _find_matches(DELETED_OBJECT_PATTERN, path)
     }
 
 
 def check_no_overpass_error(path: Path) -> None:
-    if remarks := _find_all(OVERPASS_ERROR_PATTERN, path):
+    if remarks := _find_matches(OVERPASS_ERROR_PATTERN, path):
         reason = remarks[0].decode(errors="replace").strip()
         raise CatalogImportError(f"{path} is an incomplete Overpass result: {reason}")
 
 
-def _find_all(pattern: re.Pattern[bytes], path: Path) -> list[Any]:
+def _find_matches(pattern: re.Pattern[bytes], path: Path) -> list[Any]:
     with path.open("rb") as file, mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
         return pattern.findall(content)

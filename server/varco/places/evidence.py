@@ -64,13 +64,17 @@ def _resolve_detail(
     place: Place, detail: Detail, latest_reviews: Sequence[Review]
 ) -> DetailValue | None:
     resolved_answer = place.feature_summaries[detail.feature].resolved_answer
-    latest_values = [
-        value
+    detailed_reviews = [
+        review
         for review in latest_reviews
         if _is_evidence(review, detail.feature)
         and review.get_answer(detail.feature) is resolved_answer
-        and (value := getattr(review, detail.column_name)) is not None
+        and getattr(review, detail.column_name) is not None
     ][:LATEST_DETAIL_COUNT]
+    # A detail such as one low step can make a place fit, which a hidden review must not do alone.
+    if not any(review.status is ReviewStatus.VISIBLE for review in detailed_reviews):
+        return None
+    latest_values = {getattr(review, detail.column_name) for review in detailed_reviews}
     return next((value for value in detail.answers_by_value if value in latest_values), None)
 
 
