@@ -1,8 +1,15 @@
+import gc
+
 import pytest
 
 from tests.apps import create_fake_adapters, open_migrated_app
 from tests.database import delete_all_rows
 from varco.extensions import limiter
+
+
+def pytest_collection_finish():
+    """Exempt the imported modules from garbage collection, which would rescan them throughout."""
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")

@@ -15,6 +15,7 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 from sqlalchemy import select
+from sqlalchemy.orm import lazyload
 
 from tests.catalog_factories import create_catalog_place
 from tests.database import delete_all_rows
@@ -64,7 +65,8 @@ class ReviewMachine(RuleBasedStateMachine):
         self.is_badge_expected = False
 
     def fetch_reviews(self, status=None):
-        reviews = db.session.scalars(select(Review).order_by(Review.created_at))
+        statement = select(Review).options(lazyload("*")).order_by(Review.created_at)
+        reviews = db.session.scalars(statement)
         return [review for review in reviews if status in (None, review.status)]
 
     def fetch_open_reports(self):
