@@ -4,6 +4,8 @@
   background: var(--map-land);
   /* Keeps the markers under the app's controls. */
   isolation: isolate;
+  /* Without a GPU, Chromium culls the top of the canvas for an opaque sheet at its bottom. A blur filter turns culling off. */
+  filter: blur(0);
 }
 
 .map-container {

@@ -8,24 +8,32 @@ import {Text} from '@/components/Text';
 import {listChips} from '@/features/placeCard/featureStatus';
 import {FeatureTag} from '@/features/reviews/FeatureTag';
 import {isNeutralNo} from '@/features/suitability/interior';
+import {useSuitability} from '@/features/suitability/useSuitability';
 
 import {OsmNotice} from './OsmNotice';
 
-/** The six chips, and OpenStreetMap's answer where reviews give none. */
 export function PeekFeatures({query}: {query: UseQueryResult<Place>}) {
   const place = query.data;
   if (place === undefined) {
     return query.isError ? null : <ChipsSkeleton />;
   }
-  const hasOsmAnswer = Object.values(place.features).some(
-    ({answerSource}) => answerSource === 'openStreetMap',
-  );
   return (
     <View className="gap-2.5 px-gutter">
-      {hasOsmAnswer && <OsmNotice osm={place.osm} />}
+      <OsmAnswer place={place} />
       <Chips place={place} />
     </View>
   );
+}
+
+/** Shown where reviews give no answer, unless the suitability panel already cites it. */
+function OsmAnswer({place}: {place: Place}) {
+  const hasOsmAnswer = Object.values(place.features).some(
+    ({answerSource}) => answerSource === 'openStreetMap',
+  );
+  const isCited = useSuitability(place)?.findings.some(
+    ({source}) => source === 'openStreetMap',
+  );
+  return hasOsmAnswer && !isCited && <OsmNotice osm={place.osm} />;
 }
 
 function Chips({place}: {place: Place}) {
