@@ -220,7 +220,7 @@ test('the list reopens on the row whose card was closed', async ({
   await expect(row).toBeInViewport();
 });
 
-test('keyboard only: the list opens a card, and the focus returns to the List button', async ({
+test('keyboard only: the list opens a card, and the focus returns to each opener', async ({
   page,
   phone,
   backend,
@@ -232,6 +232,7 @@ test('keyboard only: the list opens a card, and the focus returns to the List bu
   await pressByKeyboard(listButton);
   await pressByKeyboard(getRows(page));
   await pressByKeyboard(getButton(page, 'Close card'));
+  await expect(getRows(page)).toBeFocused();
   await pressByKeyboard(
     page
       .getByRole('region', {name: '1 place here'})
@@ -239,6 +240,19 @@ test('keyboard only: the list opens a card, and the focus returns to the List bu
   );
 
   await expect(listButton).toBeFocused();
+});
+
+test('closing the toilet list returns the focus to its chip', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch();
+  const chip = getButton(page, /^Toilets$/);
+  await chip.click();
+
+  await getButton(page, /^Close$/).click();
+
+  await expect(chip).toBeFocused();
 });
 
 test('directions to the nearest accessible toilet take 3 taps', async ({

@@ -5,15 +5,15 @@ import {useAdapters} from '@/atoms/adapters';
 import {expireSessionAtom, tokenAtom} from '@/atoms/session';
 
 import {
+  type AnonymousApi,
   type Api,
-  type LocationApi,
+  createAnonymousApi,
   createApi,
-  createLocationApi,
 } from './client';
 
 interface ApiClients {
   api: Api;
-  locationApi: LocationApi;
+  anonymousApi: AnonymousApi;
 }
 
 const ApiContext = createContext<ApiClients | null>(null);
@@ -25,7 +25,7 @@ export function ApiProvider({children}: PropsWithChildren) {
   const clients = useMemo(
     () => ({
       api: createApi(apiUrl, token, expireSession),
-      locationApi: createLocationApi(apiUrl),
+      anonymousApi: createAnonymousApi(apiUrl),
     }),
     [apiUrl, token, expireSession],
   );
@@ -35,7 +35,7 @@ export function ApiProvider({children}: PropsWithChildren) {
 function useApiClients(): ApiClients {
   const clients = use(ApiContext);
   if (clients === null) {
-    throw new Error('useApi and useLocationApi require an ApiProvider');
+    throw new Error('useApi and useAnonymousApi require an ApiProvider');
   }
   return clients;
 }
@@ -44,6 +44,6 @@ export function useApi(): Api {
   return useApiClients().api;
 }
 
-export function useLocationApi(): LocationApi {
-  return useApiClients().locationApi;
+export function useAnonymousApi(): AnonymousApi {
+  return useApiClients().anonymousApi;
 }

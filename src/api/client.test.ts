@@ -1,7 +1,7 @@
 import axios from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 
-import {createApi, createLocationApi} from './client';
+import {createApi, createAnonymousApi} from './client';
 
 const API_URL = 'https://api.varco.test';
 const mockServer = new AxiosMockAdapter(axios);
@@ -31,12 +31,12 @@ describe('createApi', () => {
   });
 });
 
-describe('createLocationApi', () => {
+describe('createAnonymousApi', () => {
   it('sends no token while a member client exists', async () => {
     mockServer.onGet().reply(200, {});
     createApi(API_URL, 'token');
 
-    await createLocationApi(API_URL).listPlaces({bbox: '9,45,10,46'});
+    await createAnonymousApi(API_URL).listPlaces({bbox: '9,45,10,46'});
 
     expect(mockServer.history.get[0].headers.Authorization).toBeUndefined();
   });
@@ -44,7 +44,7 @@ describe('createLocationApi', () => {
   it('repeats a list parameter without brackets', async () => {
     mockServer.onGet().reply(200, {});
 
-    await createLocationApi(API_URL).listPlaces({
+    await createAnonymousApi(API_URL).listPlaces({
       bbox: '9,45,10,46',
       feature: ['ramp', 'lift'],
     });

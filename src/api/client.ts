@@ -10,7 +10,8 @@ type GeneratedApi = ReturnType<typeof getVarcoApi>;
 type LocationOperation =
   'listPlaces' | 'listNearbyPlaces' | 'searchSuggestions';
 
-export type LocationApi = Pick<GeneratedApi, LocationOperation>;
+/** `getPlace` is here for the saved places, which are as private as a position. */
+export type AnonymousApi = Pick<GeneratedApi, LocationOperation | 'getPlace'>;
 export type Api = Omit<GeneratedApi, LocationOperation>;
 
 function createAxiosInstance(apiUrl: string) {
@@ -22,7 +23,7 @@ function createAxiosInstance(apiUrl: string) {
   });
 }
 
-export function createLocationApi(apiUrl: string): LocationApi {
+export function createAnonymousApi(apiUrl: string): AnonymousApi {
   return getVarcoApi(createAxiosInstance(apiUrl));
 }
 

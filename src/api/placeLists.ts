@@ -16,7 +16,7 @@ import {
   containsCoordinate,
 } from '@/utils/geometry';
 
-import {useLocationApi} from './ApiProvider';
+import {useAnonymousApi} from './ApiProvider';
 import type {
   Category,
   Feature,
@@ -60,7 +60,7 @@ export function useViewportPlacesQuery({
   bounds,
   filters,
 }: ListScope): UseQueryResult<ViewportPlaces> {
-  const api = useLocationApi();
+  const api = useAnonymousApi();
   return useQuery({
     queryKey: [PLACE_LISTS_KEY, 'viewport', {bounds, filters}],
     enabled: useIsOnline(),
@@ -85,7 +85,7 @@ export function useNearbyPlacesQuery(
   origin: Coordinate,
   {bounds, filters}: ListScope,
 ): NearbyPlacesQuery {
-  const api = useLocationApi();
+  const api = useAnonymousApi();
   const proximity = formatProximity(origin, PROXIMITY_DECIMAL_COUNT);
   return useInfiniteQuery({
     queryKey: [PLACE_LISTS_KEY, 'nearby', {bounds, filters}, proximity],

@@ -8,7 +8,7 @@ import {
 import {useIsOnline} from '@/hooks/useIsOnline';
 import type {Coordinate} from '@/utils/geometry';
 
-import {useLocationApi} from './ApiProvider';
+import {useAnonymousApi} from './ApiProvider';
 import type {Suggestion} from './generated/model';
 import {formatProximity} from './locationParams';
 
@@ -22,7 +22,7 @@ export function useSuggestionsQuery(
   text: string | null,
   center: Coordinate,
 ): UseQueryResult<Suggestion[]> {
-  const api = useLocationApi();
+  const api = useAnonymousApi();
   const proximity = formatProximity(center, PROXIMITY_DECIMAL_COUNT);
   return useQuery({
     queryKey: ['suggestions', text, proximity],

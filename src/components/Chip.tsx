@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
-import {View} from 'react-native';
+import type {Ref} from 'react';
+import {View, type ViewInstance} from 'react-native';
 
 import {SHADOWS} from '@/theme/tokens';
 
@@ -18,6 +19,7 @@ const VARIANT_CLASSES = {
 };
 
 interface ChipProps {
+  ref?: Ref<ViewInstance>;
   title: string;
   /** Distinguishes repeated chips. It must start with `title`. */
   label?: string;
@@ -30,6 +32,7 @@ interface ChipProps {
 
 /** A pill drawn 40 dp high inside a 48 dp target. */
 export function Chip({
+  ref,
   title,
   label = title,
   onPress,
@@ -43,6 +46,7 @@ export function Chip({
   const foreground = isSelected ? 'surface' : 'text';
   return (
     <TouchTarget
+      ref={ref}
       label={label}
       role={role}
       aria-checked={isCheckable ? isSelected : undefined}

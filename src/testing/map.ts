@@ -2,11 +2,12 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {Cluster, Place} from '@/api/generated/model';
 import type {ViewportPlaces} from '@/api/placeLists';
+import {VIEWPORT_DEBOUNCE_MS} from '@/screens/MapScreen/hooks/usePins';
 import type {Viewport} from '@/utils/geometry';
 
 import {USER_COORDINATE} from './adapters';
 import {buildPlace} from './factories';
-import {mockServer} from './render';
+import {type RenderContext, mockServer, renderScreen} from './render';
 
 const VIEWPORT_RADIUS_DEGREES = 0.005;
 
@@ -71,4 +72,15 @@ export async function panMap(viewport = buildViewport()): Promise<void> {
 /** Requires Jest's fake timers. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the map and waits for its first pins. Requires Jest's fake timers. */
+export async function renderLoadedMap(
+  options?: Parameters<typeof renderScreen<'Map'>>[1],
+): Promise<RenderContext> {
+  const context = await renderScreen('Map', options);
+  await panMap();
+  await advanceTime(VIEWPORT_DEBOUNCE_MS);
+  await advanceTime(1);
+  return context;
 }

@@ -1,6 +1,10 @@
 import {buildPlace} from '@/testing/factories';
 
-import {mergeOverlappingClusters} from './clusters';
+import {
+  MAX_MARKER_COUNT,
+  mergeOverlappingClusters,
+  reserveMarker,
+} from './clusters';
 import {buildPointBounds} from './projection';
 
 /** 0.0004 degrees of longitude are 37 dp at zoom 17 and 75 dp at zoom 18. */
@@ -46,4 +50,28 @@ it('leaves the cached response unchanged', () => {
     buildCluster(WEST, 2),
     buildCluster(EAST, 5),
   ]);
+});
+
+describe('reserveMarker', () => {
+  function buildPinRow(placeCount) {
+    const places = Array.from({length: placeCount}, (_, index) =>
+      buildPlace({lat: 45, lng: index}),
+    );
+    return {places, clusters: []};
+  }
+
+  it('merges the last pin of a full map with its nearest neighbour', () => {
+    const pins = buildPinRow(MAX_MARKER_COUNT);
+
+    expect(reserveMarker(pins)).toMatchObject({
+      places: pins.places.slice(0, -2),
+      clusters: [{placeCount: 2, bounds: {west: 98, east: 99}}],
+    });
+  });
+
+  it('leaves a map below the limit unchanged', () => {
+    const pins = buildPinRow(MAX_MARKER_COUNT - 1);
+
+    expect(reserveMarker(pins)).toBe(pins);
+  });
 });

@@ -1,9 +1,41 @@
 import {CLUSTER_RADIUS} from '@/adapters/map/types';
-import type {Cluster} from '@/api/generated/model';
+import type {Cluster, PlaceSummary} from '@/api/generated/model';
 import type {ViewportPlaces} from '@/api/placeLists';
-import type {Coordinate} from '@/utils/geometry';
+import {type Coordinate, computeDistanceMeters} from '@/utils/geometry';
 
 import {buildPointBounds, encloseBounds, measureDiagonal} from './projection';
+
+/** Also the most that one response holds. */
+export const MAX_MARKER_COUNT = 100;
+
+type Marker = PlaceSummary | Cluster;
+
+function convertToCluster(marker: Marker): Cluster {
+  const {lat, lng} = marker;
+  return 'bounds' in marker
+    ? marker
+    : {lat, lng, placeCount: 1, bounds: buildPointBounds(marker)};
+}
+
+/** The result keeps the position of `target`. */
+function mergeMarkers(target: Marker, source: Marker): Cluster {
+  const first = convertToCluster(target);
+  const second = convertToCluster(source);
+  return {
+    ...first,
+    placeCount: first.placeCount + second.placeCount,
+    bounds: encloseBounds([first.bounds, second.bounds]),
+  };
+}
+
+function isOverlapping(
+  first: Coordinate,
+  second: Coordinate,
+  zoom: number,
+): boolean {
+  const bounds = encloseBounds([first, second].map(buildPointBounds));
+  return measureDiagonal(bounds, zoom) < CLUSTER_RADIUS;
+}
 
 /**
  * Merges into each of the server's clusters the smaller clusters and the pins that it overlaps.
@@ -14,42 +46,42 @@ export function mergeOverlappingClusters(
   zoom: number,
 ): ViewportPlaces {
   const clusters: Cluster[] = [];
-
-  /** Returns false when `item` overlaps none of `clusters`. */
-  function mergeItem(item: Cluster): boolean {
-    const cluster = clusters.find(other => isOverlapping(other, item, zoom));
-    if (cluster) {
-      cluster.placeCount += item.placeCount;
-      cluster.bounds = encloseBounds([cluster.bounds, item.bounds]);
-    }
-    return cluster !== undefined;
-  }
-
+  const places: PlaceSummary[] = [];
   const largestFirst = [...pins.clusters].sort(
     (first, second) => second.placeCount - first.placeCount,
   );
-  for (const cluster of largestFirst) {
-    if (!mergeItem(cluster)) {
-      clusters.push({...cluster});
+  for (const marker of [...largestFirst, ...pins.places]) {
+    const target = clusters.find(other => isOverlapping(other, marker, zoom));
+    if (target) {
+      clusters[clusters.indexOf(target)] = mergeMarkers(target, marker);
+    } else if ('bounds' in marker) {
+      clusters.push(marker);
+    } else {
+      places.push(marker);
     }
   }
-  const places = pins.places.filter(
-    ({lat, lng}) =>
-      !mergeItem({
-        lat,
-        lng,
-        placeCount: 1,
-        bounds: buildPointBounds({lat, lng}),
-      }),
-  );
   return {...pins, places, clusters};
 }
 
-function isOverlapping(
-  first: Coordinate,
-  second: Coordinate,
-  zoom: number,
-): boolean {
-  const bounds = encloseBounds([first, second].map(buildPointBounds));
-  return measureDiagonal(bounds, zoom) < CLUSTER_RADIUS;
+/** Frees one marker when `pins` is at the limit, by merging its last into the nearest other. */
+export function reserveMarker(pins: ViewportPlaces): ViewportPlaces {
+  const markers: Marker[] = [...pins.clusters, ...pins.places];
+  const source = markers[MAX_MARKER_COUNT - 1];
+  if (source === undefined) {
+    return pins;
+  }
+  const target = markers
+    .filter(marker => marker !== source)
+    .reduce((nearest, marker) =>
+      computeDistanceMeters(source, marker) <
+      computeDistanceMeters(source, nearest)
+        ? marker
+        : nearest,
+    );
+  const isKept = (marker: Marker) => marker !== source && marker !== target;
+  return {
+    ...pins,
+    places: pins.places.filter(isKept),
+    clusters: [...pins.clusters.filter(isKept), mergeMarkers(target, source)],
+  };
 }

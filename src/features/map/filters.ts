@@ -10,14 +10,16 @@ export const NO_FILTERS: PlaceFilters = {
   hasBadge: false,
 };
 
+export const filtersSchema = v.object({
+  categories: v.array(v.enum(Category)),
+  features: v.array(v.enum(Feature)),
+  hasBadge: v.boolean(),
+});
+
 export const filtersAtom = createPersistedAtom<PlaceFilters>({
   key: 'filters',
   version: 1,
-  schema: v.object({
-    categories: v.array(v.enum(Category)),
-    features: v.array(v.enum(Feature)),
-    hasBadge: v.boolean(),
-  }),
+  schema: filtersSchema,
   defaultValue: NO_FILTERS,
 });
 

@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import Award from 'lucide-react-native/icons/award';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewInstance} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated/model';
 import {Icon} from '@/components/Icon';
@@ -18,6 +18,7 @@ import {getPlaceIcon} from './icons';
 import {usePlaceText} from './usePlaceText';
 
 interface PlaceRowProps {
+  ref?: Ref<ViewInstance>;
   place: PlaceSummary;
   onPress: () => void;
   /** Replaces the suitability and badge tags. */
@@ -26,7 +27,7 @@ interface PlaceRowProps {
   trailing?: ReactNode;
 }
 
-export function PlaceRow({place, onPress, tags, trailing}: PlaceRowProps) {
+export function PlaceRow({ref, place, onPress, tags, trailing}: PlaceRowProps) {
   const {t} = useTranslation(['place', 'common']);
   const {getPlaceName} = usePlaceText();
   const {formatDistance} = useFormatters();
@@ -47,6 +48,7 @@ export function PlaceRow({place, onPress, tags, trailing}: PlaceRowProps) {
   return (
     <View>
       <TouchTarget
+        ref={ref}
         label={[name, caption, ...rating, ...tagTexts].join(', ')}
         onPress={onPress}
         className="flex-row gap-3 px-gutter py-3 active:bg-surface-muted">

@@ -1,9 +1,15 @@
-/** Reads and writes a place across the card cache, saved places and recent destinations. */
+/** Reads and writes a place across the card cache, saved places, recent destinations and last pins. */
 import {atom} from 'jotai';
 
-import type {Place, PublicPlace} from '@/api/generated/model';
+import {
+  Feature,
+  type Place,
+  type PlaceSummary,
+  type PublicPlace,
+} from '@/api/generated/model';
 import type {AppStore} from '@/atoms/adapters';
 import {memberIdAtom} from '@/atoms/session';
+import {updateLastPinAtom} from '@/features/map/lastPins';
 
 import {cachedCardsAtom, updateCachedCardAtom} from './cardCache';
 import {
@@ -26,6 +32,15 @@ export function findStoredPlace(
   return place && {...place, ownReview: null};
 }
 
+/** Overwrites the score and resolved answers of `card` with those of a newer pin or row. */
+export function mergeSummary(card: Place, summary: PlaceSummary): Place {
+  const features = {...card.features};
+  for (const feature of Object.values(Feature)) {
+    features[feature] = {...features[feature], ...summary.features[feature]};
+  }
+  return {...card, ...summary, features};
+}
+
 /** Updates the copies that exist and adds none. */
 export const updateStoredPlaceAtom = atom(
   null,
@@ -33,6 +48,7 @@ export const updateStoredPlaceAtom = atom(
     set(updateCachedCardAtom, place);
     set(updateSavedPlaceAtom, place);
     set(updateDestinationAtom, place);
+    set(updateLastPinAtom, place);
   },
 );
 

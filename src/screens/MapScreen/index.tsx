@@ -57,6 +57,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
       <MapHeader
         layout={layout}
         panel={panel}
+        focusTarget={panels.focusTarget}
         banners={banners}
         isLoading={status === 'loading'}
         placeCount={status === 'loaded' ? pins.placeCount : null}
@@ -65,7 +66,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
       {panel === null && (
         <MapControls
           placeCount={hasCount ? pins.placeCount : null}
-          shouldTakeFocus={panels.shouldRestoreFocus}
+          shouldTakeFocus={panels.focusTarget === 'places'}
           onListPress={() => panels.openList('places')}
           onZoom={camera.zoomBy}
           onRecenter={locateUser}

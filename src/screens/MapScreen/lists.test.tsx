@@ -1,25 +1,26 @@
 import {act, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
+import {updatePlaceInLists} from '@/api/placeLists';
 import {NO_FILTERS, filtersAtom} from '@/features/map/filters';
 import {isFitOnlyAtom} from '@/features/map/fitOnly';
 import {
   INITIAL_NEEDS,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
-import {pressButton, pressControl} from '@/testing/actions';
+import {mockHardwareBack, pressButton, pressControl} from '@/testing/actions';
 import {
   advanceTime,
   buildPlaces,
   listRequestParams,
-  panMap,
+  renderLoadedMap,
   servePlaces,
 } from '@/testing/map';
-import {mockServer, renderScreen} from '@/testing/render';
-
-import {VIEWPORT_DEBOUNCE_MS} from './hooks/usePins';
+import {mockServer} from '@/testing/render';
 
 const ROW_LABEL = /^Place \d+, .* m, /;
 const STEP_FREE = {answers: {stepFree: 'yes'}};
+const WITH_TOILET = {answers: {toilet: 'yes'}};
 const FIT_ONLY = [
   [needsProfileAtom, INITIAL_NEEDS],
   [isFitOnlyAtom, true],
@@ -30,16 +31,12 @@ async function findRowNames() {
   return rows.map(row => row.props.accessibilityLabel.split(',')[0]);
 }
 
-async function renderMap(places, atomValues = []) {
+function renderMap(places, atomValues = []) {
   servePlaces(places);
-  const context = await renderScreen('Map', {
+  return renderLoadedMap({
     initializeStore: store =>
       atomValues.forEach(([atom, value]) => store.set(atom, value)),
   });
-  await panMap();
-  await advanceTime(VIEWPORT_DEBOUNCE_MS);
-  await advanceTime(1);
-  return context;
 }
 
 beforeEach(() => {
@@ -145,6 +142,37 @@ describe('place list', () => {
   });
 });
 
+describe('Back, only on Android,', () => {
+  it('closes the list', async () => {
+    const pressBack = mockHardwareBack();
+    await renderMap([]);
+    await pressButton('List places');
+
+    await pressBack();
+
+    const expectedName = Platform.select({
+      android: 'List places',
+      ios: 'Close',
+    });
+    expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+  });
+
+  it('returns from a row’s card to the list', async () => {
+    const pressBack = mockHardwareBack();
+    await renderMap(buildPlaces([{}]));
+    await pressButton('List 1 place');
+    await pressButton(ROW_LABEL);
+
+    await pressBack();
+
+    const expectedName = Platform.select({
+      android: '1 place here',
+      ios: 'Place 1',
+    });
+    expect(screen.getByRole('heading', {name: expectedName})).toBeOnTheScreen();
+  });
+});
+
 describe('filters', () => {
   it.each(['/places', '/places/nearby'])('apply to %s', async path => {
     await renderMap([]);
@@ -196,10 +224,10 @@ describe('toilet list', () => {
     'judges a low step by the step tolerance %s',
     async (stepTolerance, expectedNames) => {
       const lowStep = {
-        answers: {stepFree: 'no'},
+        answers: {stepFree: 'no', toilet: 'yes'},
         details: {entranceSteps: 'singleLowStep'},
       };
-      await renderMap(buildPlaces([lowStep, {}]), [
+      await renderMap(buildPlaces([lowStep, WITH_TOILET]), [
         [needsProfileAtom, {...INITIAL_NEEDS, stepTolerance}],
       ]);
 
@@ -209,9 +237,26 @@ describe('toilet list', () => {
     },
   );
 
+  it('drops a place that loses its toilet, even when the reload fails', async () => {
+    const {queryClient} = await renderMap(
+      buildPlaces([WITH_TOILET, WITH_TOILET]),
+    );
+    await pressButton('Toilets');
+    await findRowNames();
+    mockServer.onGet('/places/nearby').networkError();
+    const [changedPlace] = buildPlaces([{answers: {toilet: 'no'}}]);
+
+    await act(() => updatePlaceInLists(queryClient, changedPlace));
+    await advanceTime(1);
+
+    expect(await findRowNames()).toEqual(['Place 2']);
+  });
+
   it('states the entrance, the access and the fee', async () => {
     await renderMap(
-      buildPlaces([{toiletAccess: 'customers', hasToiletFee: true}]),
+      buildPlaces([
+        {...WITH_TOILET, toiletAccess: 'customers', hasToiletFee: true},
+      ]),
     );
 
     await pressButton('Toilets');

@@ -1,7 +1,8 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {addDestinationAtom} from '@/features/storedPlaces/recentDestinations';
 import {toggleSavedPlaceAtom} from '@/features/storedPlaces/savedPlaces';
+import {pressButton} from '@/testing/actions';
 import {buildPlace, buildReview, buildUser} from '@/testing/factories';
 import {mockServer, renderScreen} from '@/testing/render';
 
@@ -26,6 +27,11 @@ function renderList() {
 function findReviewButton(place) {
   return screen.findByRole('button', {name: `Write review of ${place.name}`});
 }
+
+// With real timers, FlashList's first layout can run outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 it('leaves out a place whose review is on a later page', async () => {
   mockServer
@@ -62,7 +68,7 @@ it('lists the places after Retry', async () => {
   mockServer.onGet('/me/reviews').reply(200, buildPage(buildPlace(), null));
   await renderList();
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await findReviewButton(SAVED_PLACE)).toBeOnTheScreen();
 });

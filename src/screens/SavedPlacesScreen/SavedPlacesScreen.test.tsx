@@ -9,7 +9,7 @@ import {
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
 import {pressButton} from '@/testing/actions';
-import {PLACE_ID, buildPlace} from '@/testing/factories';
+import {PLACE_ID, buildPlace, buildUser} from '@/testing/factories';
 import {mockServer, renderScreen} from '@/testing/render';
 
 const PLACE_PATH = `/places/${PLACE_ID}`;
@@ -17,6 +17,7 @@ const SAVED_PLACE = buildPlace({answers: {stepFree: 'yes'}});
 
 function renderSavedPlaces() {
   return renderScreen('SavedPlaces', {
+    member: buildUser(),
     initializeStore: store => {
       store.set(needsProfileAtom, INITIAL_NEEDS);
       store.set(toggleSavedPlaceAtom, SAVED_PLACE);
@@ -33,6 +34,13 @@ it('stops reading as fitting when newer reviews report steps', async () => {
 
   expect(await screen.findByText(/not step-free/)).toBeOnTheScreen();
   expect(screen.queryByText(/Fits your needs/)).toBeNull();
+});
+
+it('refreshes a row without the member’s token', async () => {
+  await renderSavedPlaces();
+
+  const request = mockServer.history.get.find(({url}) => url === PLACE_PATH);
+  expect(request.headers.Authorization).toBeUndefined();
 });
 
 it('says that a row may be outdated when its refresh fails', async () => {

@@ -7,9 +7,11 @@ import {type LayoutChangeEvent, ScrollView} from 'react-native';
 import {Chip} from '@/components/Chip';
 import {countFilters, filtersAtom} from '@/features/map/filters';
 
+import {useFocusRef} from '../hooks/useFocusRef';
 import {CategoryChips, FeatureChip} from './FilterChips';
 
 interface ChipRowProps {
+  shouldFocusToilets: boolean;
   onFiltersPress: () => void;
   onToiletsPress: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
@@ -17,12 +19,14 @@ interface ChipRowProps {
 
 /** Every filter beyond the screen's edge is also in the Filters sheet, which needs no swipe. */
 export function ChipRow({
+  shouldFocusToilets,
   onFiltersPress,
   onToiletsPress,
   onLayout,
 }: ChipRowProps) {
   const {t} = useTranslation(['map', 'place']);
   const filterCount = countFilters(useAtomValue(filtersAtom));
+  const toiletsRef = useFocusRef(shouldFocusToilets);
   return (
     <ScrollView
       horizontal
@@ -42,6 +46,7 @@ export function ChipRow({
         onPress={onFiltersPress}
       />
       <Chip
+        ref={toiletsRef}
         variant="floating"
         icon={Toilet}
         title={t('toilets.chip')}

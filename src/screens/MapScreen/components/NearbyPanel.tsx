@@ -1,9 +1,9 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, type ReactNode, useRef} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {PlaceSummary} from '@/api/generated/model';
@@ -20,6 +20,7 @@ import {SkeletonRows} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {moveFocus} from '@/utils/focus';
 
 import type {NearbyRows} from '../hooks/useNearbyRows';
 import type {ListPanel} from '../hooks/usePanel';
@@ -34,7 +35,7 @@ export interface ListSectionProps {
 interface NearbyPanelProps extends Omit<ListSectionProps, 'onPlacePress'> {
   title: string;
   rows: NearbyRows;
-  renderRow: (place: PlaceSummary) => ReactElement;
+  renderRow: (place: PlaceSummary, ref: Ref<ViewInstance>) => ReactElement;
   /** Controls above the first row. */
   options?: ReactNode;
   emptyState: ReactElement;
@@ -55,13 +56,15 @@ export function NearbyPanel({
   const insets = useSafeAreaInsets();
   const {query, places, isLoading} = rows;
   const listRef = useRef<FlashListRef<PlaceSummary>>(null);
+  const lastOpenedRowRef = useRef<ViewInstance>(null);
   useAnnouncement(places.length > 0 ? title : undefined);
 
-  function scrollToLastOpenedRow() {
+  async function focusLastOpenedRow() {
     const index = places.findIndex(({id}) => id === list.lastOpenedPlaceId);
     if (index > 0) {
-      void listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+      await listRef.current?.scrollToIndex({index, viewPosition: 0.5});
     }
+    moveFocus(lastOpenedRowRef.current);
   }
 
   function renderEmptyList() {
@@ -82,7 +85,7 @@ export function NearbyPanel({
     <BottomPanel
       label={title}
       topInset={topInset}
-      onOpen={scrollToLastOpenedRow}
+      onOpen={focusLastOpenedRow}
       onClose={onClose}
       header={
         <View className="flex-row items-center pb-1 pl-gutter pr-2 pt-2">
@@ -99,7 +102,12 @@ export function NearbyPanel({
         ref={listRef}
         data={places}
         keyExtractor={place => place.id}
-        renderItem={({item}) => renderRow(item)}
+        renderItem={({item}) =>
+          renderRow(
+            item,
+            item.id === list.lastOpenedPlaceId ? lastOpenedRowRef : null,
+          )
+        }
         maintainVisibleContentPosition={{disabled: true}}
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={

@@ -2,7 +2,9 @@ import Coins from 'lucide-react-native/icons/coins';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ViewInstance} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated/model';
 import {IconButton} from '@/components/IconButton';
@@ -14,12 +16,18 @@ import {useEntranceTag} from '@/features/suitability/useSuitabilityTag';
 const ACCESS_ICONS = {public: Users, customers: Store};
 
 interface ToiletRowProps {
+  ref: Ref<ViewInstance>;
   place: PlaceSummary;
   onPress: () => void;
   onDirectionsPress: () => void;
 }
 
-export function ToiletRow({place, onPress, onDirectionsPress}: ToiletRowProps) {
+export function ToiletRow({
+  ref,
+  place,
+  onPress,
+  onDirectionsPress,
+}: ToiletRowProps) {
   const {t} = useTranslation(['map', 'directions']);
   const {getPlaceName} = usePlaceText();
   const {toiletAccess, hasToiletFee} = place;
@@ -33,6 +41,7 @@ export function ToiletRow({place, onPress, onDirectionsPress}: ToiletRowProps) {
   }
   return (
     <PlaceRow
+      ref={ref}
       place={place}
       tags={tags}
       onPress={onPress}

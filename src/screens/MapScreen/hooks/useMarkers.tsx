@@ -20,8 +20,6 @@ import {
 } from '../components/ClusterDisc';
 import {Pin, getPinDimensions} from '../components/Pin';
 
-export const MAX_MARKER_COUNT = 100;
-
 type Translate = TFunction<['map', 'place', 'needs']>;
 
 export function getClusterId({lat, lng}: Cluster): string {
@@ -89,23 +87,23 @@ interface Markers {
   getClusterAppearance: (placeCount: number) => MarkerAppearance;
 }
 
-/** `selectedPlace` gets a pin even when it is filtered out, clustered or not loaded yet. */
+/** `places` must not contain `selectedPlace`. */
 export function useMarkers(
   {places, clusters}: ViewportPlaces,
   selectedPlace: PlaceSummary | undefined,
 ): Markers {
   const {t} = useTranslation(['map', 'place', 'needs']);
   const needs = useAtomValue(needsProfileAtom);
-  const markers = useMemo(() => {
-    const otherPlaces = places.filter(({id}) => id !== selectedPlace?.id);
-    return [
+  const markers = useMemo(
+    () => [
       ...(selectedPlace
         ? [buildPlaceMarker(t, selectedPlace, needs, true)]
         : []),
       ...clusters.map(cluster => buildClusterMarker(t, cluster)),
-      ...otherPlaces.map(place => buildPlaceMarker(t, place, needs, false)),
-    ].slice(0, MAX_MARKER_COUNT);
-  }, [t, needs, places, clusters, selectedPlace]);
+      ...places.map(place => buildPlaceMarker(t, place, needs, false)),
+    ],
+    [t, needs, places, clusters, selectedPlace],
+  );
   const getClusterAppearance = useCallback(
     (placeCount: number) => buildClusterAppearance(t, placeCount),
     [t],

@@ -6,6 +6,7 @@ import {
   type ListScope,
   type NearbyPlacesQuery,
   isInScope,
+  matchesFilters,
   useNearbyPlacesQuery,
 } from '@/api/placeLists';
 import {lastPinsAtom} from '@/features/map/lastPins';
@@ -40,7 +41,13 @@ export function useNearbyRows(
   const candidates = query.isLoadingError
     ? lastPins.places.filter(place => isInScope(place, scope))
     : pages.flatMap(page => page.places);
-  const places = sortByDistance(candidates.filter(isIncluded), origin);
+  // A place that changed after the response may no longer match.
+  const places = sortByDistance(
+    candidates.filter(
+      place => matchesFilters(place, scope.filters) && isIncluded(place),
+    ),
+    origin,
+  );
 
   const pageCount = pages.length;
   const needsNextPage =

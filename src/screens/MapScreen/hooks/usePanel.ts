@@ -29,10 +29,13 @@ export interface CardPanel {
   previousList?: ListPanel;
 }
 
+/** The List button also stands in for pins, which cannot take the focus on a phone. */
+export type FocusTarget = ListPanel['type'] | 'search';
+
 export interface PanelControl {
   panel: ListPanel | CardPanel | null;
-  /** True after a panel's own Close, when the focus has nowhere to stay. */
-  shouldRestoreFocus: boolean;
+  /** After a panel's own Close, the control that opened it. */
+  focusTarget: FocusTarget | null;
   openPin: (place: PlaceSummary) => void;
   openRow: (place: PlaceSummary, list: ListPanel) => void;
   /** `bounds` defaults to the viewport's. */
@@ -49,23 +52,26 @@ export function usePanel(
 ): PanelControl {
   const store = useStore();
   const [panel, setPanel] = useState<PanelControl['panel']>(null);
-  const [isClosedByUser, setIsClosedByUser] = useState(false);
+  const [opener, setOpener] = useState<FocusTarget | null>(null);
 
   useEffect(() => {
     if (target?.type === 'place') {
       setPanel({type: 'card', placeId: target.placeId, minZoom: STREET_ZOOM});
+      setOpener('search');
     } else if (target?.type === 'address') {
       setPanel(null);
-      setIsClosedByUser(false);
+      setOpener(null);
       moveCamera({center: target.coordinate, zoom: STREET_ZOOM});
     }
   }, [target, moveCamera]);
 
   return {
     panel,
-    shouldRestoreFocus: isClosedByUser,
-    openPin: place =>
-      setPanel({type: 'card', placeId: place.id, summary: place}),
+    focusTarget: panel === null ? opener : null,
+    openPin: place => {
+      setPanel({type: 'card', placeId: place.id, summary: place});
+      setOpener('places');
+    },
     openRow: (place, list) =>
       setPanel({
         type: 'card',
@@ -83,19 +89,19 @@ export function usePanel(
           area: {...area, bounds: bounds ?? area.bounds},
           camera: store.get(cameraAtom),
         });
+        setOpener(type);
       }
     },
     closePanel: () => {
       const list = panel?.type === 'card' ? panel.previousList : undefined;
       setPanel(list ?? null);
-      setIsClosedByUser(true);
       if (list) {
         moveCamera(list.camera);
       }
     },
     dismissPanels: () => {
       setPanel(null);
-      setIsClosedByUser(false);
+      setOpener(null);
     },
   };
 }

@@ -1,13 +1,9 @@
 import {useAtom, useAtomValue} from 'jotai';
 import {useEffect, useMemo, useState} from 'react';
 
-import {
-  type ViewportPlaces,
-  matchesFilters,
-  useViewportPlacesQuery,
-} from '@/api/placeLists';
+import {type ViewportPlaces, useViewportPlacesQuery} from '@/api/placeLists';
 import {filtersAtom} from '@/features/map/filters';
-import {lastPinsAtom} from '@/features/map/lastPins';
+import {filterPins, lastPinsAtom} from '@/features/map/lastPins';
 import {viewportAtom} from '@/features/map/viewport';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import type {Bounds} from '@/utils/geometry';
@@ -55,16 +51,14 @@ export function usePins(isCameraMoving: boolean): PinsState {
 
   useEffect(() => {
     if (data) {
-      setLastPins(data);
+      setLastPins({...data, filters});
     }
-  }, [data, setLastPins]);
+  }, [data, filters, setLastPins]);
 
-  const filteredLastPins = useMemo(
-    () => ({
-      ...lastPins,
-      places: lastPins.places.filter(place => matchesFilters(place, filters)),
-    }),
-    [lastPins, filters],
+  // A place that changed after the response may no longer match.
+  const pins = useMemo(
+    () => filterPins(data ? {...data, filters} : lastPins, filters),
+    [data, lastPins, filters],
   );
 
   function getStatus(): PinsStatus {
@@ -78,7 +72,7 @@ export function usePins(isCameraMoving: boolean): PinsState {
   }
 
   return {
-    pins: data ?? filteredLastPins,
+    pins,
     status: getStatus(),
     isCurrent: data !== undefined && !isCameraMoving && bounds === latestBounds,
     retry: refetch,

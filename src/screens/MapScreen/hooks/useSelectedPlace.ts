@@ -15,7 +15,8 @@ export function useSelectedPlace(
   moveCamera: CameraControl['moveCamera'],
 ): PlaceSummary | undefined {
   const store = useStore();
-  const place = usePlaceQuery(card?.placeId ?? null).data ?? card?.summary;
+  const place =
+    usePlaceQuery(card?.placeId ?? null, card?.summary).data ?? card?.summary;
   const lat = place?.lat;
   const lng = place?.lng;
 

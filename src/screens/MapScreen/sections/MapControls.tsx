@@ -3,9 +3,8 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type ViewInstance} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_ZOOM, MIN_ZOOM} from '@/adapters/map/types';
@@ -15,7 +14,8 @@ import {Text} from '@/components/Text';
 import {TouchTarget} from '@/components/TouchTarget';
 import {cameraAtom} from '@/features/map/viewport';
 import {SHADOWS} from '@/theme/tokens';
-import {moveFocus} from '@/utils/focus';
+
+import {useFocusRef} from '../hooks/useFocusRef';
 
 interface MapControlsProps {
   /** Null while the viewport's count is unknown. */
@@ -36,20 +36,13 @@ export function MapControls({
   const {t} = useTranslation(['map', 'place']);
   const insets = useSafeAreaInsets();
   const {zoom} = useAtomValue(cameraAtom);
-  const listButtonRef = useRef<ViewInstance>(null);
+  const listButtonRef = useFocusRef(shouldTakeFocus);
   const listTitle = placeCount
     ? t('list.open', {count: placeCount})
     : t('list.openUncounted');
-
-  useEffect(() => {
-    if (shouldTakeFocus) {
-      moveFocus(listButtonRef.current);
-    }
-  }, [shouldTakeFocus]);
-
   return (
     <View
-      className="absolute inset-x-0 gap-1.5 px-4 pb-1.5"
+      className="absolute inset-x-0 gap-2.5 px-4 pb-1.5"
       style={[styles.passThrough, {bottom: insets.bottom}]}>
       <View className="flex-row items-end gap-2" style={styles.passThrough}>
         <View className="max-w-12 grow-[100]" style={styles.passThrough} />
@@ -92,7 +85,8 @@ export function MapControls({
           </View>
         </View>
       </View>
-      <View className="self-end rounded-tag bg-map-land px-1.5">
+      {/* The left margin and the gap above keep Google's logo uncovered, as its terms require. */}
+      <View className="ml-20 self-end rounded-tag bg-map-land px-1.5">
         <Text size="caption" color="text-secondary">
           {t('place:osmCredit')}
         </Text>

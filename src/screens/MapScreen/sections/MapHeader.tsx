@@ -13,6 +13,7 @@ import {FiltersSheet} from '../modals/FiltersSheet';
 interface MapHeaderProps {
   layout: MapLayout;
   panel: PanelControl['panel'];
+  focusTarget: PanelControl['focusTarget'];
   banners: MapBannerProps[];
   isLoading: boolean;
   /** Null while the count for the current filters is unknown. */
@@ -29,7 +30,15 @@ function getBannerLimit({panel, layout}: MapHeaderProps): number {
 }
 
 export function MapHeader(props: MapHeaderProps) {
-  const {layout, panel, banners, isLoading, placeCount, onToiletsPress} = props;
+  const {
+    layout,
+    panel,
+    focusTarget,
+    banners,
+    isLoading,
+    placeCount,
+    onToiletsPress,
+  } = props;
   const insets = useSafeAreaInsets();
   const [isFiltersSheetOpen, setIsFiltersSheetOpen] = useState(false);
   const shownBanners = banners.slice(0, getBannerLimit(props));
@@ -38,10 +47,11 @@ export function MapHeader(props: MapHeaderProps) {
   return (
     <View style={[styles.overlay, {top: insets.top}]}>
       <View onLayout={layout.onSearchBarLayout}>
-        <SearchBar />
+        <SearchBar shouldTakeFocus={focusTarget === 'search'} />
       </View>
       {hasChips && (
         <ChipRow
+          shouldFocusToilets={focusTarget === 'toilets'}
           onLayout={layout.onChipsLayout}
           onFiltersPress={() => setIsFiltersSheetOpen(true)}
           onToiletsPress={onToiletsPress}

@@ -61,8 +61,12 @@ export function PlaceList({onPlacePress, ...panelProps}: ListSectionProps) {
       {...panelProps}
       title={getTitle()}
       rows={rows}
-      renderRow={place => (
-        <PlaceRow place={place} onPress={() => onPlacePress(place, list)} />
+      renderRow={(place, ref) => (
+        <PlaceRow
+          ref={ref}
+          place={place}
+          onPress={() => onPlacePress(place, list)}
+        />
       )}
       options={
         <View className="flex-row px-gutter">

@@ -5,7 +5,7 @@ import type {PlaceSummary} from '@/api/generated/model';
 import type {ViewportPlaces} from '@/api/placeLists';
 import {useAdapters} from '@/atoms/adapters';
 import {freshFixAtom} from '@/features/location/atoms';
-import {mergeOverlappingClusters} from '@/features/map/clusters';
+import {mergeOverlappingClusters, reserveMarker} from '@/features/map/clusters';
 import {
   buildPointBounds,
   computeClusterCamera,
@@ -49,10 +49,13 @@ export function PlacesMap({
 }: PlacesMapProps) {
   const {MapView} = useAdapters();
   const {zoom} = useAtomValue(cameraAtom);
-  const pins = useMemo(
-    () => mergeOverlappingClusters(loadedPins, zoom),
-    [loadedPins, zoom],
-  );
+  // The selected place has its own pin, even when it is filtered out, clustered or not loaded yet.
+  const selectedId = selectedPlace?.id;
+  const pins = useMemo(() => {
+    const places = loadedPins.places.filter(({id}) => id !== selectedId);
+    const otherPins = mergeOverlappingClusters({...loadedPins, places}, zoom);
+    return selectedId === undefined ? otherPins : reserveMarker(otherPins);
+  }, [loadedPins, selectedId, zoom]);
   const fix = useAtomValue(freshFixAtom);
   const {markers, getClusterAppearance} = useMarkers(pins, selectedPlace);
 

@@ -38,8 +38,9 @@ export function ToiletList({onPlacePress, ...panelProps}: ListSectionProps) {
         {...panelProps}
         title={t('toilets.title')}
         rows={rows}
-        renderRow={place => (
+        renderRow={(place, ref) => (
           <ToiletRow
+            ref={ref}
             place={place}
             onPress={() => onPlacePress(place, list)}
             onDirectionsPress={() => openDirections(place)}

@@ -54,6 +54,8 @@ function PlaceToReviewRow({place}: {place: PlaceSummary}) {
   return (
     <PlaceRow
       place={place}
+      // The stored copy is not refreshed here, so its suitability may be outdated.
+      tags={[]}
       onPress={() =>
         navigation.popTo('Map', {target: {type: 'place', placeId: place.id}})
       }

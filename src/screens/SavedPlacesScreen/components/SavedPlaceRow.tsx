@@ -1,12 +1,14 @@
+import {useAtomValue} from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 
 import type {PublicPlace} from '@/api/generated/model';
-import {mayHaveClosed, usePlaceQuery} from '@/api/places';
+import {mayHaveClosed, useSavedPlaceQuery} from '@/api/places';
 import {Notice} from '@/components/Notice';
 import {PlaceRow} from '@/features/places/PlaceRow';
 import {SaveButton} from '@/features/storedPlaces/SaveButton';
+import {savedPlacesAtom} from '@/features/storedPlaces/savedPlaces';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
@@ -14,10 +16,14 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 export function SavedPlaceRow({savedPlace}: {savedPlace: PublicPlace}) {
   const {t} = useTranslation(['place', 'card']);
   const navigation = useAppNavigation();
-  const query = usePlaceQuery(savedPlace.id);
+  const query = useSavedPlaceQuery(savedPlace.id);
   const isOnline = useIsOnline();
-  const isGone = mayHaveClosed(query);
-  const place = query.data ?? savedPlace;
+  // Live updates reach the stored copy. A place that was just removed has none.
+  const storedPlace = useAtomValue(savedPlacesAtom).find(
+    ({id}) => id === savedPlace.id,
+  );
+  const place = storedPlace ?? query.data ?? savedPlace;
+  const isGone = !place.isListed || mayHaveClosed(query);
   return (
     <>
       <PlaceRow

@@ -1,9 +1,9 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {preferredAppIdAtom} from '@/features/directions/preferredApp';
 import {cacheCardAtom} from '@/features/storedPlaces/cardCache';
-import {pressButton} from '@/testing/actions';
+import {mockHardwareBack, pressButton} from '@/testing/actions';
 import {createTestAdapters} from '@/testing/adapters';
 import {
   PLACE_ID,
@@ -294,12 +294,11 @@ describe('reviews', () => {
 });
 
 it('collapses on Back only on Android', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockHardwareBack();
   await openCard();
   await pressButton(/^Expand/);
 
-  // React Navigation's own listener ignores Back on the first screen.
-  await act(() => addListener.mock.calls.forEach(([, onBack]) => onBack()));
+  await pressBack();
 
   const expectedName = Platform.select({android: /^Expand/, ios: /^Collapse/});
   expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();

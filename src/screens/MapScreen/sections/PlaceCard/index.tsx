@@ -37,12 +37,9 @@ export function PlaceCard({
   const [isExpanded, setIsExpanded] = useState(false);
   const [isNameTooLong, setIsNameTooLong] = useState(false);
   const cacheCard = useSetAtom(cacheCardAtom);
-  const query = usePlaceQuery(placeId);
+  const query = usePlaceQuery(placeId, summary);
   const place = query.data;
-  // Until the request ends, `place` is a stored copy, which is usually older than the pin.
-  const knownPlace = query.isFetchedAfterMount
-    ? (place ?? summary)
-    : (summary ?? place);
+  const knownPlace = place ?? summary;
 
   useEffect(() => {
     if (place) {
