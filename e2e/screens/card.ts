@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 import type {Backend} from '../support/backend';
 import {POWER_WHEELCHAIR_NEEDS, getButton} from '../support/card';
 import {expect} from '../support/fixtures';
+import {failRequests, stallRequests} from '../support/network';
 import {type Scenario, defineScreens} from '../support/screenshots';
 
 type Context = Parameters<Scenario>[0];
@@ -34,6 +35,26 @@ function openSample(
 }
 
 const openCafe = openSample('Caffè del Portico');
+
+function openStoredCard(
+  status: number,
+  noticeKey: 'card:refreshFailed' | 'place:mayHaveClosed',
+): Scenario {
+  return async ({page, phone, backend, t}) => {
+    const placeId = await backend.findSamplePlaceId('Osteria del Ponte');
+    const card = await backend.call('GET', `/places/${placeId}`);
+    const json = status === 404 ? {code: 'not_found'} : {};
+    await page.route(
+      url => url.pathname === `/places/${placeId}`,
+      route => route.fulfill({status, json}),
+    );
+    await phone.launch({
+      placeId,
+      storage: {...WITH_NEEDS, cachedCards: [card]},
+    });
+    await expect(page.getByText(t(noticeKey))).toBeVisible();
+  };
+}
 
 /** `scrollIntoView` would also shift the clipped views around the list. */
 async function scrollToTop(element: Locator) {
@@ -112,42 +133,6 @@ function openViewer({page, t}: Context) {
   ).click();
 }
 
-const openOptions: Scenario = async context => {
-  const {page, phone, backend, t} = context;
-  const place = await backend.createPlace();
-  await backend.createReview(place);
-  await phone.launch({
-    member: await backend.createMember(),
-    near: place,
-    placeId: place.id,
-  });
-  await getButton(page, t('card:expand')).click();
-  await getButton(page, t('card:reviews.options', {name: 'Alessia'})).click();
-};
-
-const hideAuthor: Scenario = async context => {
-  await openOptions(context);
-  await getButton(context.page, context.t('card:hiddenAuthors.action')).click();
-};
-
-const showHiddenNote: Scenario = async context => {
-  const {page, t} = context;
-  await hideAuthor(context);
-  await getButton(page, t('card:hiddenAuthors.confirm')).click();
-  await getButton(
-    page,
-    t('card:hiddenAuthors.manageLabel'),
-  ).scrollIntoViewIfNeeded();
-};
-
-const showHiddenAuthors: Scenario = async context => {
-  await showHiddenNote(context);
-  await getButton(
-    context.page,
-    context.t('card:hiddenAuthors.manageLabel'),
-  ).click();
-};
-
 defineScreens('card', {
   peek: openCafe,
   noProfile: openSample('Trattoria Belvedere', {}),
@@ -180,7 +165,7 @@ defineScreens('card', {
 
   loading: async ({page, phone, backend, t}) => {
     const place = await backend.createPlace();
-    await page.route(`**/places/${place.id}`, () => {});
+    await stallRequests(page, `**/places/${place.id}`);
     await phone.launch({near: place});
     await phone.getMarkers(place.name).click();
     await expect(
@@ -190,13 +175,13 @@ defineScreens('card', {
 
   failed: async ({page, phone, t}) => {
     const placeId = randomUUID();
-    await page.route(
-      url => url.pathname === `/places/${placeId}`,
-      route => route.fulfill({status: 503}),
-    );
+    await failRequests(page, url => url.pathname === `/places/${placeId}`);
     await phone.launch({placeId});
     await expect(page.getByText(t('card:loadFailed'))).toBeVisible();
   },
+
+  refreshFailed: openStoredCard(503, 'card:refreshFailed'),
+  mayHaveClosed: openStoredCard(404, 'place:mayHaveClosed'),
 
   notFound: async ({page, phone, t}) => {
     await phone.launch({placeId: randomUUID()});
@@ -237,9 +222,7 @@ defineScreens('card', {
   },
 
   reviewsFailed: async context => {
-    await context.page.route('**/places/*/reviews', route =>
-      route.fulfill({status: 503}),
-    );
+    await failRequests(context.page, '**/places/*/reviews');
     await openCafe(context);
     await getButton(context.page, context.t('card:expand')).click();
     await getButton(context.page, context.t('retry')).scrollIntoViewIfNeeded();
@@ -279,24 +262,5 @@ defineScreens('card', {
     });
     await phone.launch({near: place, placeId: place.id, storage: WITH_NEEDS});
     await getButton(page, t('card:ask.title')).click();
-  },
-
-  options: openOptions,
-
-  report: async context => {
-    await openOptions(context);
-    await getButton(context.page, context.t('card:report.action')).click();
-  },
-
-  hideAuthor,
-  hiddenNote: showHiddenNote,
-  hiddenAuthors: showHiddenAuthors,
-
-  hiddenAuthorsEmpty: async context => {
-    await showHiddenAuthors(context);
-    await getButton(
-      context.page,
-      context.t('card:hiddenAuthors.showLabel', {name: 'Alessia'}),
-    ).click();
   },
 });

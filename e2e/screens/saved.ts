@@ -2,6 +2,7 @@ import type {Place} from '@/api/generated/model';
 
 import {POWER_WHEELCHAIR_NEEDS, getButton} from '../support/card';
 import {expect} from '../support/fixtures';
+import {failRequests, stallRequests} from '../support/network';
 import {type Scenario, defineScreens} from '../support/screenshots';
 
 type Context = Parameters<Scenario>[0];
@@ -66,13 +67,13 @@ defineScreens('saved', {
   toReviewEmpty: openPlacesToReview([]),
 
   toReviewLoading: async context => {
-    await context.page.route('**/me/reviews', () => {});
+    await stallRequests(context.page, '**/me/reviews');
     await openPlacesToReview(SAVED_NAMES)(context);
   },
 
   toReviewFailed: async context => {
     const {page, t} = context;
-    await page.route('**/me/reviews', route => route.fulfill({status: 503}));
+    await failRequests(page, '**/me/reviews');
     await openPlacesToReview(SAVED_NAMES)(context);
     await expect(page.getByText(t('saved:toReview.loadFailed'))).toBeVisible();
   },

@@ -1,4 +1,5 @@
 import {expect} from '../support/fixtures';
+import {failRequests, stallRequests} from '../support/network';
 import {type Scenario, defineScreens} from '../support/screenshots';
 
 type Context = Parameters<Scenario>[0];
@@ -30,6 +31,13 @@ defineScreens('search', {
     await expect(page.getByText('Via Roma 10')).toBeVisible();
   },
 
+  loading: async context => {
+    const {page, t} = context;
+    await stallRequests(page, '**/search?*');
+    await searchFor(context, 'farmacia');
+    await expect(page.getByLabel(t('loading'), {exact: true})).toBeVisible();
+  },
+
   noResults: async context => {
     const {page, t} = context;
     await searchFor(context, 'zzqqxx');
@@ -38,7 +46,7 @@ defineScreens('search', {
 
   failed: async context => {
     const {page, t} = context;
-    await page.route('**/search?*', route => route.fulfill({status: 503}));
+    await failRequests(page, '**/search?*');
     await searchFor(context, 'farmacia');
     await expect(page.getByText(t('search:failed'))).toBeVisible();
   },

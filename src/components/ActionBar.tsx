@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,7 +15,11 @@ export function ActionBar({isFlat = false, children}: ActionBarProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="bg-surface"
+      // The shadow is invisible on a dark surface.
+      className={clsx(
+        'border-t bg-surface',
+        isFlat ? 'border-surface' : 'border-divider',
+      )}
       style={[!isFlat && SHADOWS.bar, {paddingBottom: insets.bottom}]}>
       <View className="gap-2 px-gutter py-3">{children}</View>
     </View>

@@ -73,7 +73,7 @@ export function BottomPanel({
   children,
 }: BottomPanelProps) {
   const sheetRef = useRef<BottomSheet>(null);
-  const headerRef = useRef<ViewInstance>(null);
+  const handleRef = useRef<ViewInstance>(null);
   const [hasOpened, setHasOpened] = useState(false);
   const [parentHeight, onParentLayout] = useMeasuredHeight();
   const [headerHeight, onHeaderLayout] = useMeasuredHeight();
@@ -108,7 +108,7 @@ export function BottomPanel({
   }, [onHeightChange, isMeasured, peekHeight]);
 
   const handleOpen = useEffectEvent(() => {
-    moveFocus(headerRef.current);
+    moveFocus(handleRef.current);
     onOpen?.();
   });
   useEffect(() => {
@@ -166,12 +166,17 @@ export function BottomPanel({
             onAccessibilityEscape={goBack}
             className="flex-1 rounded-t-sheet bg-surface"
             style={{paddingBottom: footerHeight}}>
-            <View
-              ref={headerRef}
-              tabIndex={-1}
-              style={styles.header}
-              onLayout={onHeaderLayout}>
-              <View className="mt-2 h-1 w-9 self-center rounded-full bg-divider" />
+            <View onLayout={onHeaderLayout}>
+              {/* A screen reader focuses only an accessible view, and the header may have no title yet. */}
+              <View
+                accessible
+                ref={handleRef}
+                role="group"
+                aria-label={label}
+                tabIndex={-1}
+                style={styles.handle}>
+                <View className="mt-2 h-1 w-9 self-center rounded-full bg-divider" />
+              </View>
               {header}
             </View>
             {isPeeking ? (
@@ -199,5 +204,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sheet: {...SHADOWS.floating, borderRadius: RADII.sheet},
-  header: {outlineWidth: 0, outlineStyle: 'solid'},
+  handle: {outlineWidth: 0, outlineStyle: 'solid'},
 });

@@ -56,22 +56,22 @@ export function PlaceRow({ref, place, onPress, tags, trailing}: PlaceRowProps) {
           <Icon glyph={getPlaceIcon(place)} size={20} color="on-pin" />
         </View>
         <View className="flex-1">
-          <View
-            className={clsx(
-              'flex-row flex-wrap items-start justify-between gap-x-3 gap-y-0.5',
-              trailing ? 'min-h-target pr-14' : 'pr-0',
-            )}>
-            <View className="shrink gap-0.5">
-              <Text weight="semibold" numberOfLines={3}>
-                {name}
-              </Text>
-              <Text size="label" color="text-secondary">
+          <View className={clsx('gap-0.5', trailing ? 'pr-14' : 'pr-0')}>
+            <Text weight="semibold" numberOfLines={3}>
+              {name}
+            </Text>
+            <View
+              className={clsx(
+                'flex-row flex-wrap gap-x-3',
+                trailing ? 'justify-start' : 'justify-between',
+              )}>
+              <Text size="label" color="text-secondary" className="shrink">
                 {caption}
               </Text>
+              {(!trailing || place.reviewCount > 0) && (
+                <PlaceScore place={place} />
+              )}
             </View>
-            {(!trailing || place.reviewCount > 0) && (
-              <PlaceScore place={place} />
-            )}
           </View>
           {shownTags.length > 0 && (
             <View className="mt-1.5 flex-row flex-wrap gap-1.5">
@@ -101,13 +101,13 @@ function PlaceScore({place}: {place: PlaceSummary}) {
   const {formatScore} = useFormatters();
   if (place.reviewCount === 0) {
     return (
-      <Text size="label" color="text-secondary" className="pt-0.5">
+      <Text size="label" color="text-secondary" className="shrink">
         {t('noReviews')}
       </Text>
     );
   }
   return (
-    <View className="flex-row items-center gap-1 pt-0.5">
+    <View className="flex-row items-center gap-1">
       <Star size={14} fill="full" />
       <Text size="label" weight="bold">
         {formatScore(place.avgScore)}
