@@ -1,9 +1,1 @@
 declare module '*.css';
-
-declare module '*.svg' {
-  import type {FC} from 'react';
-  import type {SvgProps} from 'react-native-svg';
-
-  const SvgComponent: FC<SvgProps>;
-  export default SvgComponent;
-}

@@ -25,7 +25,6 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/jest/cssMock.js',
-      '\\.svg$': '<rootDir>/jest/svgMock.js',
       // The CommonJS build needs no transform.
       '^lucide-react-native/icons/(.+)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
@@ -42,6 +41,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // On two cores, the default is one worker.
+  maxWorkers: 2,
   // With an empty cache, a file's first render transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };

@@ -1,9 +1,6 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-const defaultConfig = getDefaultConfig(__dirname);
-const {assetExts, sourceExts} = defaultConfig.resolver;
-
 // @hookform/resolvers requires these, which would bundle their CommonJS builds beside the ES modules.
 const DUAL_PACKAGES = ['react-hook-form', 'valibot'];
 
@@ -16,16 +13,8 @@ function resolveRequest(context, moduleName, platform) {
   );
 }
 
-const config = mergeConfig(defaultConfig, {
-  transformer: {
-    babelTransformerPath:
-      require.resolve('react-native-svg-transformer/react-native'),
-  },
-  resolver: {
-    assetExts: assetExts.filter(extension => extension !== 'svg'),
-    sourceExts: [...sourceExts, 'svg'],
-    resolveRequest,
-  },
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {resolveRequest},
 });
 
 // NativeWind's default rem is 14 px; the design tokens assume 16 px.

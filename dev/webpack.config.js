@@ -97,12 +97,6 @@ module.exports = {
           },
         ],
       },
-      {
-        test: /\.svg$/,
-        issuer: /\.tsx?$/,
-        loader: '@svgr/webpack',
-        options: {native: true},
-      },
       {test: /\.(otf|png)$/, type: 'asset/resource'},
     ],
   },
