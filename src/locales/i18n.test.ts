@@ -4,7 +4,7 @@ import {en} from './en';
 import {createI18n, selectLanguage} from './i18n';
 import {it as italian} from './it';
 
-/** Returns "path: variables" for every text. */
+/** Returns "path: variables" for every text, except the plural form for millions, which English lacks. */
 function listSignatures(node, path = '') {
   if (typeof node === 'string') {
     const variables = new Set(node.match(/(?<={{)\w+/g));
@@ -12,6 +12,7 @@ function listSignatures(node, path = '') {
     return [`${path}: ${[...variables].sort()}`];
   }
   return Object.entries(node)
+    .filter(([key]) => !key.endsWith('_many'))
     .flatMap(([key, child]) => listSignatures(child, `${path}.${key}`))
     .sort();
 }
