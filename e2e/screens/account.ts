@@ -1,7 +1,14 @@
-import {expect} from '../support/fixtures';
+import {
+  type Context,
+  LONG_NAME,
+  interceptRequests,
+  leaveSignIn,
+  queueReview,
+  tapButton,
+  waitForText,
+} from '../support/reviewScenarios';
 import {type Scenario, defineScreens} from '../support/screenshots';
 
-type Context = Parameters<Scenario>[0];
 type User = 'visitor' | 'newMember' | 'sampleMember' | 'moderator';
 
 const MEMBER_OPTIONS = {
@@ -30,27 +37,50 @@ async function openProfile(
   }
 }
 
-async function waitForText({page}: Context, text: string) {
-  await expect(page.getByText(text).first()).toBeVisible();
+function scrollToText({page}: Context, text: string) {
+  return page
+    .getByText(text, {exact: true})
+    .evaluate(element => element.scrollIntoView());
 }
 
-/** Returns the loading and error scenarios of the screen that requests `path`. */
+async function openChangedNeeds(context: Context) {
+  const {page, t} = context;
+  await openProfile(context, 'visitor', t('needs:title'));
+  await page
+    .getByRole('radio', {name: t('needs:mobilityAid.powerWheelchair')})
+    .tap();
+  await page.getByRole('switch', {name: t('needs:needsToilet')}).tap();
+}
+
+async function submitDeletion(context: Context) {
+  const {page, t} = context;
+  await page.getByRole('textbox').fill('DELETE');
+  await tapButton(page, t('profile:deleteAccount.confirm'));
+}
+
+/** Returns the loading, error and signed-out scenarios of the screen that requests `path`. */
 function defineRequestStates(
   name: string,
-  path: string,
+  path: RegExp,
   getTitle: (context: Context) => string,
 ): Record<string, Scenario> {
   return {
     [`${name}-loading`]: async context => {
-      await context.page.route(`**${path}`, () => {});
+      await interceptRequests(context.page, path, 'hang');
       await openProfile(context, 'moderator', getTitle(context));
     },
     [`${name}-error`]: async context => {
-      await context.page.route(`**${path}`, route =>
-        route.fulfill({status: 503}),
-      );
+      await interceptRequests(context.page, path, 'fail');
       await openProfile(context, 'moderator', getTitle(context));
-      await waitForText(context, context.t('errors.tryAgain'));
+      await waitForText(context.page, context.t('errors.tryAgain'));
+    },
+    [`${name}-signed-out`]: async context => {
+      const {page, t} = context;
+      await openProfile(context, 'moderator');
+      await interceptRequests(page, path, 'expire');
+      await page.getByRole('button', {name: getTitle(context)}).tap();
+      await leaveSignIn(context);
+      await waitForText(page, t('signedOutTitle'));
     },
   };
 }
@@ -61,15 +91,33 @@ defineScreens('account', {
   'profile-new-member': context => openProfile(context, 'newMember'),
   'sign-out': context =>
     openProfile(context, 'newMember', context.t('profile:signOut.action')),
+  'sign-out-queued': async context => {
+    const {page, t} = context;
+    await queueReview(context);
+    await page.getByRole('button', {name: t('profile:title')}).tap();
+    await tapButton(page, t('profile:signOut.action'));
+  },
   about: context =>
     openProfile(context, 'visitor', context.t('profile:about.title')),
-  needs: async context => {
+  'about-privacy': async context => {
+    await openProfile(context, 'visitor', context.t('profile:about.title'));
+    await scrollToText(context, context.t('profile:privacy.title'));
+  },
+  'about-credits': async context => {
+    await openProfile(context, 'visitor', context.t('profile:about.title'));
+    await scrollToText(context, context.t('profile:contact.title'));
+  },
+  needs: openChangedNeeds,
+  'needs-leave': async context => {
+    await openChangedNeeds(context);
+    await tapButton(context.page, context.t('back'));
+  },
+  'needs-clear': async context => {
     const {page, t} = context;
-    await openProfile(context, 'visitor', t('needs:title'));
-    await page
-      .getByRole('radio', {name: t('needs:mobilityAid.powerWheelchair')})
-      .tap();
-    await page.getByRole('switch', {name: t('needs:needsToilet')}).tap();
+    await openChangedNeeds(context);
+    await tapButton(page, t('save'));
+    await page.getByRole('button', {name: t('needs:title')}).tap();
+    await tapButton(page, t('needs:clear.action'));
   },
   'delete-mismatch': context =>
     openProfile(
@@ -81,11 +129,15 @@ defineScreens('account', {
   'delete-done': async context => {
     const {page, t} = context;
     await openProfile(context, 'newMember', t('profile:deleteAccount.title'));
-    await page.getByRole('textbox').fill('DELETE');
-    await page
-      .getByRole('button', {name: t('profile:deleteAccount.confirm')})
-      .tap();
-    await waitForText(context, t('profile:deleteAccount.doneTitle'));
+    await submitDeletion(context);
+    await waitForText(page, t('profile:deleteAccount.doneTitle'));
+  },
+  'delete-offline': async context => {
+    const {page, phone, t} = context;
+    await openProfile(context, 'newMember', t('profile:deleteAccount.title'));
+    await phone.update({isOnline: false});
+    await submitDeletion(context);
+    await waitForText(page, t('errors.offline'));
   },
   settings: async context => {
     await openProfile(
@@ -93,7 +145,7 @@ defineScreens('account', {
       'newMember',
       context.t('notifications:settings.title'),
     );
-    await waitForText(context, context.t('notifications:settings.delay'));
+    await waitForText(context.page, context.t('notifications:settings.delay'));
   },
   'settings-refused': context =>
     openProfile(
@@ -102,6 +154,14 @@ defineScreens('account', {
       context.t('notifications:settings.title'),
       context.t('notifications:permission.undetermined.action'),
     ),
+  'settings-not-saved': async context => {
+    const {page, t} = context;
+    await openProfile(context, 'newMember', t('notifications:settings.title'));
+    await waitForText(page, t('notifications:settings.delay'));
+    await interceptRequests(page, /^\/prefs$/, 'fail');
+    await page.getByRole('switch').first().tap();
+    await waitForText(page, t('errors.unexpected'));
+  },
   'settings-offline': async context => {
     const {page, phone, t} = context;
     await openProfile(context, 'newMember');
@@ -109,10 +169,10 @@ defineScreens('account', {
     await page
       .getByRole('button', {name: t('notifications:settings.title')})
       .tap();
-    await waitForText(context, t('errors.offline'));
+    await waitForText(context.page, t('errors.offline'));
   },
   updates: async ({page, phone, backend, t}) => {
-    const place = await backend.createPlace({name: 'Caffè del Portico'});
+    const place = await backend.createPlace({name: LONG_NAME});
     const [firstReview] = await backend.createReviews(place, [5, 5, 5, 5, 5]);
     const member = firstReview!.author;
     await backend.sendNotification(member, 'reminder');
@@ -126,7 +186,7 @@ defineScreens('account', {
     openProfile(context, 'newMember', context.t('notifications:updates.title')),
   moderation: async context => {
     await openProfile(context, 'moderator', context.t('moderation:title'));
-    await waitForText(context, context.t('moderation:restore.action'));
+    await waitForText(context.page, context.t('moderation:restore.action'));
   },
   'moderation-remove': async context => {
     const {page, t} = context;
@@ -142,13 +202,13 @@ defineScreens('account', {
     );
     await openProfile(context, 'moderator', context.t('moderation:title'));
   },
-  ...defineRequestStates('updates', '/notifications', ({t}) =>
+  ...defineRequestStates('updates', /^\/notifications$/, ({t}) =>
     t('notifications:updates.title'),
   ),
-  ...defineRequestStates('settings', '/prefs', ({t}) =>
+  ...defineRequestStates('settings', /^\/prefs$/, ({t}) =>
     t('notifications:settings.title'),
   ),
-  ...defineRequestStates('moderation', '/mod/reports', ({t}) =>
+  ...defineRequestStates('moderation', /^\/mod\/reports$/, ({t}) =>
     t('moderation:title'),
   ),
 });

@@ -1,25 +1,17 @@
 import {
-  type Context,
   PLACE,
   LONG_NAME,
   REVIEW_CONTENT,
   tapButton,
   waitForText,
   interceptRequests,
-  startReview,
+  leaveSignIn,
+  openProfile,
+  queueReview,
   moderateReview,
   openMyReviews,
 } from '../support/reviewScenarios';
 import {defineScreens} from '../support/screenshots';
-
-async function queueReview(context: Context) {
-  const {page, t} = context;
-  const {member} = await startReview(context);
-  await interceptRequests(page, /^\/reviews$/, 'fail');
-  await tapButton(page, t('review:post'));
-  await waitForText(page, t('card:writeReview'));
-  return member;
-}
 
 defineScreens('myReviews', {
   list: async context => {
@@ -44,6 +36,21 @@ defineScreens('myReviews', {
     await queueReview(context);
     await context.phone.update({isOnline: false});
     await openMyReviews(context);
+  },
+  profileLoading: async context => {
+    await interceptRequests(context.page, /^\/me\/reviews$/, 'hang');
+    await context.phone.launch({member: await context.backend.createMember()});
+    await openProfile(context);
+  },
+  signedOut: async context => {
+    const {page, phone, backend, t} = context;
+    const {author} = await backend.createReview(await backend.createPlace());
+    await phone.launch({member: author});
+    await openProfile(context);
+    await waitForText(page, t('myReviews:seeAll'));
+    await interceptRequests(page, /^\/me\/reviews$/, 'expire');
+    await tapButton(page, t('myReviews:seeAllLabel'));
+    await leaveSignIn(context);
   },
   empty: async context => {
     const {page, t} = context;

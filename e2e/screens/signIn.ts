@@ -32,6 +32,14 @@ async function submitCode({page, t}: Context, code: string) {
 defineScreens('signIn', {
   email: openSignIn,
   invalidEmail: context => requestCode(context, 'giulia@example'),
+  offline: async context => {
+    const {page, phone, t} = context;
+    await openSignIn(context);
+    await phone.update({isOnline: false});
+    await page.getByLabel(t('signIn:email.label')).fill(createEmail());
+    await tapButton(page, t('signIn:email.submit'));
+    await waitForText(page, t('errors.offline'));
+  },
   expired: async context => {
     const {page, backend, t} = context;
     const {member} = await startReview(context);

@@ -24,15 +24,18 @@ export function waitForText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
-/** Leaves matching requests unanswered, or answers them with a 500. */
+const INTERCEPT_STATUSES = {fail: 500, expire: 401};
+
+/** Leaves matching requests unanswered, or answers them with an error status. */
 export function interceptRequests(
   page: Page,
   path: RegExp,
-  result: 'hang' | 'fail',
+  result: 'hang' | keyof typeof INTERCEPT_STATUSES,
 ) {
   return page.route(
     url => path.test(url.pathname),
-    route => result === 'fail' && route.fulfill({status: 500}),
+    route =>
+      result !== 'hang' && route.fulfill({status: INTERCEPT_STATUSES[result]}),
   );
 }
 
@@ -53,6 +56,21 @@ export async function startReview(context: Context) {
   await openForm(context);
   await getScoreOption(context.page, 4).tap();
   return data;
+}
+
+export async function queueReview(context: Context) {
+  const {page, t} = context;
+  const {member} = await startReview(context);
+  await interceptRequests(page, /^\/reviews$/, 'fail');
+  await tapButton(page, t('review:post'));
+  await waitForText(page, t('card:writeReview'));
+  return member;
+}
+
+/** Goes back from the Sign-in that a 401 has opened. */
+export async function leaveSignIn({page, t}: Context) {
+  await waitForText(page, t('signIn:email.title.expired'));
+  await tapButton(page, t('back'));
 }
 
 export async function moderateReview(
