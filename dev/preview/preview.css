@@ -29,3 +29,8 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+/* A phone draws no focus ring, and Chromium's would cover the field's own border. */
+#root :is(input[aria-label], textarea) {
+  outline: none;
+}

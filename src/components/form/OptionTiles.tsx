@@ -56,7 +56,7 @@ export function OptionTiles<Value extends string | number | boolean | null>({
               className={clsx(
                 'grow flex-row items-center justify-center gap-1 rounded-tile border-[1.5px] py-3',
                 // The padding replaces the tick's width, so that selecting moves no tile.
-                isSelected ? 'px-1' : 'px-3.5',
+                isSelected ? 'px-0.5' : 'px-3',
                 isSelected ? 'border-primary bg-primary-soft' : unselectedClass,
               )}>
               {isSelected && <Icon glyph={Check} size={16} color="primary" />}

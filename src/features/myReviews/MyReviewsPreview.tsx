@@ -23,7 +23,7 @@ export function MyReviewsPreview() {
   const hasItems = items.length > 0;
   return (
     <View className="py-2">
-      <View className="min-h-target flex-row flex-wrap items-center justify-between pl-gutter pr-2">
+      <View className="min-h-target flex-row flex-wrap content-center items-center justify-between pl-gutter pr-2">
         <Heading className="shrink">
           {t('title')}{' '}
           {hasItems && (

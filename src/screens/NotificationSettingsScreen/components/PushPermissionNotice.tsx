@@ -25,7 +25,8 @@ export function PushPermissionNotice() {
       message={t(`permission.${permission}.message`)}>
       <Button
         isCompact
-        variant="text"
+        variant={isDenied ? 'text' : 'primary'}
+        className={isDenied ? undefined : 'mb-3 mr-2 mt-2 grow'}
         title={t(`permission.${permission}.action`)}
         onPress={isDenied ? linking.openSettings : requestPermission}
       />

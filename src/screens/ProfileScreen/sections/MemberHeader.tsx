@@ -14,7 +14,7 @@ export function MemberHeader({member}: {member: Member}) {
   return (
     <View className="flex-row items-center gap-3.5 px-gutter pb-5 pt-1">
       <Avatar isLarge name={member.displayName ?? member.email} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="shrink">
           <Heading size="heading">{member.displayName ?? t('noName')}</Heading>
           <Text size="label" color="text-secondary">
