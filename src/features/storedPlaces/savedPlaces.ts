@@ -15,7 +15,7 @@ export const savedPlacesAtom = createPersistedAtom<PublicPlace[]>({
 });
 
 /** Parsing drops `ownReview`: saved places belong to the phone, not to a member. */
-function toSavedPlace(place: PublicPlace): PublicPlace {
+function parseSavedPlace(place: PublicPlace): PublicPlace {
   return v.parse(publicPlaceSchema, place);
 }
 
@@ -23,7 +23,7 @@ export const toggleSavedPlaceAtom = atom(null, (_, set, place: PublicPlace) => {
   set(savedPlacesAtom, places =>
     places.some(({id}) => id === place.id)
       ? places.filter(({id}) => id !== place.id)
-      : [toSavedPlace(place), ...places],
+      : [parseSavedPlace(place), ...places],
   );
 });
 
@@ -33,7 +33,7 @@ export const updateSavedPlaceAtom = atom(
     if (get(savedPlacesAtom).some(({id}) => id === place.id)) {
       set(savedPlacesAtom, places =>
         places.map(saved =>
-          saved.id === place.id ? toSavedPlace(place) : saved,
+          saved.id === place.id ? parseSavedPlace(place) : saved,
         ),
       );
     }

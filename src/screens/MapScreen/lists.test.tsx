@@ -157,6 +157,21 @@ describe('Back, only on Android,', () => {
     expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
   });
 
+  it('collapses an expanded card', async () => {
+    const pressBack = mockHardwareBack();
+    await renderMap(buildPlaces([{}]));
+    await pressButton(/^Place 1/);
+    await pressButton(/^Expand/);
+
+    await pressBack();
+
+    const expectedName = Platform.select({
+      android: /^Expand/,
+      ios: /^Collapse/,
+    });
+    expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+  });
+
   it('returns from a row’s card to the list', async () => {
     const pressBack = mockHardwareBack();
     await renderMap(buildPlaces([{}]));

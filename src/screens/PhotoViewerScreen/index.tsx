@@ -24,7 +24,7 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
   useAnnouncement(description);
 
   // The ends wrap around: a button that became disabled would lose the focus.
-  const movePhotos = (offset: number) =>
+  const showPhotoAtOffset = (offset: number) =>
     setIndex((index + offset + photos.length) % photos.length);
 
   return (
@@ -39,7 +39,7 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
               variant="muted"
               icon={ChevronLeft}
               label={t('previous')}
-              onPress={() => movePhotos(-1)}
+              onPress={() => showPhotoAtOffset(-1)}
               className="grow"
             />
             <Text weight="semibold" className="min-w-20 text-center">
@@ -49,7 +49,7 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
               variant="muted"
               icon={ChevronRight}
               label={t('next')}
-              onPress={() => movePhotos(1)}
+              onPress={() => showPhotoAtOffset(1)}
               className="grow"
             />
           </View>

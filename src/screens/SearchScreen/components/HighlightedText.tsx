@@ -8,7 +8,7 @@ interface HighlightedTextProps extends Pick<TextProps, 'size' | 'color'> {
 
 export function HighlightedText({text, query, ...style}: HighlightedTextProps) {
   return (
-    <Text {...style} numberOfLines={3}>
+    <Text {...style}>
       {splitByMatches(text, query).map((segment, segmentIndex) =>
         segment.isMatch ? (
           <Text key={segmentIndex} {...style} weight="bold">

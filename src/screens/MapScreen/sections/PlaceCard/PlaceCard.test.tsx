@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 
 import {preferredAppIdAtom} from '@/features/directions/preferredApp';
 import {cacheCardAtom} from '@/features/storedPlaces/cardCache';
-import {mockHardwareBack, pressButton} from '@/testing/actions';
+import {pressButton} from '@/testing/actions';
 import {createTestAdapters} from '@/testing/adapters';
 import {
   PLACE_ID,
@@ -291,15 +291,4 @@ describe('reviews', () => {
       uri: photos[1].url,
     });
   });
-});
-
-it('collapses on Back only on Android', async () => {
-  const pressBack = mockHardwareBack();
-  await openCard();
-  await pressButton(/^Expand/);
-
-  await pressBack();
-
-  const expectedName = Platform.select({android: /^Expand/, ios: /^Collapse/});
-  expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
 });
