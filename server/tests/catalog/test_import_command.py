@@ -114,7 +114,7 @@ class TestRefusal:
             ("town.osm.pbf", b"<html>404 Not Found</html>", "not a complete OpenStreetMap"),
             ("town.osm", b"<html>404 Not Found</html>", "not a complete OpenStreetMap"),
             ("town.osm", b"\x89PNG\r\n\x1a\n", "not a complete OpenStreetMap"),
-            ("town.osm.gz", gzip.compress(b"name,lat"), "not a complete OpenStreetMap"),
+            ("town.osm.gz", gzip.compress(b"name,lat", mtime=0), "not a complete OpenStreetMap"),
             ("town.osm.bz2", bz2.compress(b"name,lat"), "not a complete OpenStreetMap"),
             ("town.csv", b"name,lat,lng", "not a complete OpenStreetMap"),
             ("town.osm", b'<osm version="0.6"><node id="x"/></osm>', "not a complete"),
