@@ -37,7 +37,7 @@ ANSWER_COLUMNS = ("subcategory", "osm_wheelchair", "osm_toilets_wheelchair")
 CHANGED_IDS_SQL = "SELECT id FROM changed_place"
 
 
-def _qualify(table_name: str, column_names: tuple[str, ...]) -> str:
+def _qualify_columns(table_name: str, column_names: tuple[str, ...]) -> str:
     return ", ".join(f"{table_name}.{name}" for name in column_names)
 
 
@@ -47,7 +47,8 @@ CREATE TEMPORARY TABLE changed_place ON COMMIT DROP AS
 SELECT id, stored.id IS NULL AS is_new, false AS is_missing
 FROM staged_place AS staged LEFT JOIN catalog_place AS stored USING (id)
 WHERE stored.id IS NULL OR :region_id <> ALL (region_ids)
-   OR ({_qualify("staged", OSM_COLUMNS)}) IS DISTINCT FROM ({_qualify("stored", OSM_COLUMNS)})
+   OR ({_qualify_columns("staged", OSM_COLUMNS)})
+      IS DISTINCT FROM ({_qualify_columns("stored", OSM_COLUMNS)})
 UNION ALL
 SELECT id, false, true FROM catalog_place AS stored
 WHERE :region_id = ANY (region_ids) AND NOT EXISTS (SELECT FROM staged_place WHERE id = stored.id);
@@ -68,16 +69,17 @@ SELECT count(*) FROM (
 # In map order, so that the places of one viewport share few pages.
 UPSERT_PLACES_SQL = f"""
 INSERT INTO catalog_place (id, region_ids, is_listed, {", ".join(WRITTEN_COLUMNS)})
-SELECT id, ARRAY[:region_id], true, {_qualify("staged", OSM_COLUMNS)},
-       {_qualify("answers", IndexValues._fields)}
+SELECT id, ARRAY[:region_id], true, {_qualify_columns("staged", OSM_COLUMNS)},
+       {_qualify_columns("answers", IndexValues._fields)}
 FROM staged_place AS staged
 JOIN changed_place USING (id)
 JOIN unreviewed_values AS answers
-    ON ARRAY[{_qualify("staged", ANSWER_COLUMNS)}] = ARRAY[{_qualify("answers", ANSWER_COLUMNS)}]
+    ON ARRAY[{_qualify_columns("staged", ANSWER_COLUMNS)}]
+     = ARRAY[{_qualify_columns("answers", ANSWER_COLUMNS)}]
 ORDER BY floor(lat * 10), floor(lng * 10), floor(lat * 200), lng
 ON CONFLICT (id) DO UPDATE
 SET region_ids = array_remove(catalog_place.region_ids, :region_id) || :region_id, is_listed = true,
-    ({", ".join(WRITTEN_COLUMNS)}) = ({_qualify("excluded", WRITTEN_COLUMNS)})
+    ({", ".join(WRITTEN_COLUMNS)}) = ({_qualify_columns("excluded", WRITTEN_COLUMNS)})
 """
 
 DELETE_MISSING_PLACES_SQL = f"""

@@ -33,16 +33,16 @@ class StreetRegistry:
         self._street_by_alias: dict[tuple[Town | None, str], Street] = {}
 
     def register_segment(self, record: Record, length: float) -> Street:
-        street = self._register(record, is_segment=True)
+        street = self._register_street(record, is_segment=True)
         if length > street.longest_segment_length:
             street.lat, street.lng, street.longest_segment_length = record.lat, record.lng, length
         return street
 
     def register_address(self, record: Record) -> Street:
         """An address may name a bilingual street in one of its languages."""
-        return self._register(record, is_segment=False)
+        return self._register_street(record, is_segment=False)
 
-    def _register(self, record: Record, is_segment: bool) -> Street:
+    def _register_street(self, record: Record, is_segment: bool) -> Street:
         name = record.name or ""
         town = self._town_locator.find_town(record.lat, record.lng, record.city_tag)
         key = (town, build_name_key(name))
