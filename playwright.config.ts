@@ -57,6 +57,8 @@ export default defineConfig({
       testDir: 'e2e/screens',
       testMatch: '*.ts',
       timeout: 180_000,
+      // Software WebGL blocks the page while it compiles the base map's shaders.
+      expect: {timeout: 60_000},
       use: {deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1)},
     },
   ],

@@ -187,7 +187,9 @@ test('the card works with the keyboard alone', async ({
   const place = await backend.createPlace();
   await backend.createReview(place, {text: 'Level all the way.'});
   await phone.launch({near: place, placeId: place.id});
-  await expect(getCard(page).locator(':focus')).toContainText(place.name);
+  await expect(getCard(page).locator(':focus')).toHaveAccessibleName(
+    place.name,
+  );
 
   await pressByKeyboard(getButton(page, /^Expand/));
   await expect(page.getByText('Level all the way.')).toBeVisible();

@@ -14,8 +14,6 @@ const OPEN_SEA = {lat: 39.5, lng: 12};
 const LONG_NAME =
   'Antica Pasticceria e Confetteria dei Fratelli Bartolomeo e Massimiliano Della Rovere Sanseverino, fondata nell’anno 1872';
 
-/** Software WebGL blocks the page while it compiles the base map's shaders. */
-const FIRST_DRAW_TIMEOUT_MS = 60_000;
 const LIST_BUTTON = {name: /^(List|Elenca) /};
 const ROW = {name: /\d m,/};
 
@@ -25,9 +23,7 @@ async function openList(page: Page) {
 
 const launchWithPins: Scenario = async ({phone}) => {
   await phone.launch({storage: {needsProfile: POWER_WHEELCHAIR_NEEDS}});
-  await phone
-    .getMarkers('Libreria Aurora')
-    .waitFor({timeout: FIRST_DRAW_TIMEOUT_MS});
+  await expect(phone.getMarkers('Libreria Aurora')).toBeVisible();
 };
 
 defineScreens('map', {

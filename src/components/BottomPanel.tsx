@@ -39,6 +39,8 @@ interface Peek {
 
 interface BottomPanelProps extends PropsWithChildren {
   label: string;
+  /** What a screen reader says when the panel opens. Defaults to `label`. */
+  title?: string;
   /** Distance from the top of the parent to the expanded panel. */
   topInset: number;
   header: ReactNode;
@@ -64,6 +66,7 @@ function PanelFooter(props: BottomSheetFooterProps) {
  */
 export function BottomPanel({
   label,
+  title = label,
   topInset,
   header,
   footer,
@@ -172,7 +175,7 @@ export function BottomPanel({
                 accessible
                 ref={handleRef}
                 role="group"
-                aria-label={label}
+                aria-label={title}
                 tabIndex={-1}
                 style={styles.handle}>
                 <View className="mt-2 h-1 w-9 self-center rounded-full bg-divider" />

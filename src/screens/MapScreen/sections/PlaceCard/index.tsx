@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import type {PlaceSummary} from '@/api/generated/model';
 import {usePlaceQuery} from '@/api/places';
 import {BottomPanel} from '@/components/BottomPanel';
+import {usePlaceText} from '@/features/places/usePlaceText';
 import {cacheCardAtom} from '@/features/storedPlaces/cardCache';
 
 import {CardActions} from './components/CardActions';
@@ -34,6 +35,7 @@ export function PlaceCard({
   onHeightChange,
 }: PlaceCardProps) {
   const {t} = useTranslation('card');
+  const {getPlaceName} = usePlaceText();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isNameTooLong, setIsNameTooLong] = useState(false);
   const cacheCard = useSetAtom(cacheCardAtom);
@@ -56,6 +58,7 @@ export function PlaceCard({
   return (
     <BottomPanel
       label={t('label')}
+      title={knownPlace && getPlaceName(knownPlace)}
       topInset={topInset}
       onClose={onClose}
       header={
