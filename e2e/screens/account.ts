@@ -1,7 +1,7 @@
+import {failRequests, stallRequests} from '../support/network';
 import {
   type Context,
   LONG_NAME,
-  interceptRequests,
   leaveSignIn,
   queueReview,
   tapButton,
@@ -58,26 +58,26 @@ async function submitDeletion(context: Context) {
   await tapButton(page, t('profile:deleteAccount.confirm'));
 }
 
-/** Returns the loading, error and signed-out scenarios of the screen that requests `path`. */
+/** Returns the loading, error and signed-out scenarios of the screen that requests `url`. */
 function defineRequestStates(
   name: string,
-  path: RegExp,
+  url: string,
   getTitle: (context: Context) => string,
 ): Record<string, Scenario> {
   return {
     [`${name}-loading`]: async context => {
-      await interceptRequests(context.page, path, 'hang');
+      await stallRequests(context.page, url);
       await openProfile(context, 'moderator', getTitle(context));
     },
     [`${name}-error`]: async context => {
-      await interceptRequests(context.page, path, 'fail');
+      await failRequests(context.page, url);
       await openProfile(context, 'moderator', getTitle(context));
       await waitForText(context.page, context.t('errors.tryAgain'));
     },
     [`${name}-signed-out`]: async context => {
       const {page, t} = context;
       await openProfile(context, 'moderator');
-      await interceptRequests(page, path, 'expire');
+      await failRequests(page, url, 401);
       await page.getByRole('button', {name: getTitle(context)}).tap();
       await leaveSignIn(context);
       await waitForText(page, t('signedOutTitle'));
@@ -158,7 +158,7 @@ defineScreens('account', {
     const {page, t} = context;
     await openProfile(context, 'newMember', t('notifications:settings.title'));
     await waitForText(page, t('notifications:settings.delay'));
-    await interceptRequests(page, /^\/prefs$/, 'fail');
+    await failRequests(page, '**/prefs');
     await page.getByRole('switch').first().tap();
     await waitForText(page, t('errors.unexpected'));
   },
@@ -202,13 +202,13 @@ defineScreens('account', {
     );
     await openProfile(context, 'moderator', context.t('moderation:title'));
   },
-  ...defineRequestStates('updates', /^\/notifications$/, ({t}) =>
+  ...defineRequestStates('updates', '**/notifications', ({t}) =>
     t('notifications:updates.title'),
   ),
-  ...defineRequestStates('settings', /^\/prefs$/, ({t}) =>
+  ...defineRequestStates('settings', '**/prefs', ({t}) =>
     t('notifications:settings.title'),
   ),
-  ...defineRequestStates('moderation', /^\/mod\/reports$/, ({t}) =>
+  ...defineRequestStates('moderation', '**/mod/reports', ({t}) =>
     t('moderation:title'),
   ),
 });

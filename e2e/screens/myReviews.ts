@@ -1,10 +1,10 @@
+import {failRequests, stallRequests} from '../support/network';
 import {
   PLACE,
   LONG_NAME,
   REVIEW_CONTENT,
   tapButton,
   waitForText,
-  interceptRequests,
   leaveSignIn,
   openProfile,
   queueReview,
@@ -38,7 +38,7 @@ defineScreens('myReviews', {
     await openMyReviews(context);
   },
   profileLoading: async context => {
-    await interceptRequests(context.page, /^\/me\/reviews$/, 'hang');
+    await stallRequests(context.page, '**/me/reviews');
     await context.phone.launch({member: await context.backend.createMember()});
     await openProfile(context);
   },
@@ -48,7 +48,7 @@ defineScreens('myReviews', {
     await phone.launch({member: author});
     await openProfile(context);
     await waitForText(page, t('myReviews:seeAll'));
-    await interceptRequests(page, /^\/me\/reviews$/, 'expire');
+    await failRequests(page, '**/me/reviews', 401);
     await tapButton(page, t('myReviews:seeAllLabel'));
     await leaveSignIn(context);
   },

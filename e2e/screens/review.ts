@@ -1,3 +1,4 @@
+import {failRequests, stallRequests} from '../support/network';
 import {
   PHOTO_PATH,
   TEXT_FILE,
@@ -12,7 +13,6 @@ import {
   REVIEW_CONTENT,
   tapButton,
   waitForText,
-  interceptRequests,
   openCard,
   openForm,
   startReview,
@@ -20,6 +20,8 @@ import {
   openMyReviews,
 } from '../support/reviewScenarios';
 import {type Scenario, defineScreens} from '../support/screenshots';
+
+const CARD_URL = '**/places/*-*';
 
 async function openEdit(context: Context) {
   const {place, member} = await openCard(context);
@@ -71,7 +73,7 @@ defineScreens('review', {
   loading: async context => {
     await openCard(context);
     await waitForText(context.page, context.t('card:writeReview'));
-    await interceptRequests(context.page, /^\/places\/[\w-]{36}$/, 'hang');
+    await stallRequests(context.page, CARD_URL);
     await tapButton(context.page, context.t('card:writeReview'));
   },
   loadFailed: async context => {
@@ -81,7 +83,7 @@ defineScreens('review', {
     );
     await phone.launch({member: author});
     await openMyReviews(context);
-    await interceptRequests(page, /^\/places\/[\w-]{36}$/, 'fail');
+    await failRequests(page, CARD_URL);
     await page.getByRole('button', {name: `${PLACE.name}, 5`}).tap();
     await waitForText(page, t('review:loadFailed'));
   },
@@ -115,7 +117,7 @@ defineScreens('review', {
     const {page, t} = context;
     await startReview(context);
     await addPhoto(context, PHOTO_PATH);
-    await interceptRequests(page, /\/photos$/, 'hang');
+    await stallRequests(page, '**/photos');
     await tapButton(page, t('review:post'));
     await page.locator('[aria-valuenow]:visible').scrollIntoViewIfNeeded();
   },

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {failRequests} from './network';
 import {getScoreOption, removeReportedReview} from './review';
 import {type Scenario} from './screenshots';
 
@@ -24,21 +25,6 @@ export function waitForText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
-const INTERCEPT_STATUSES = {fail: 500, expire: 401};
-
-/** Leaves matching requests unanswered, or answers them with an error status. */
-export function interceptRequests(
-  page: Page,
-  path: RegExp,
-  result: 'hang' | keyof typeof INTERCEPT_STATUSES,
-) {
-  return page.route(
-    url => path.test(url.pathname),
-    route =>
-      result !== 'hang' && route.fulfill({status: INTERCEPT_STATUSES[result]}),
-  );
-}
-
 export async function openCard({phone, backend}: Context, name = PLACE.name) {
   const place = await backend.createPlace({...PLACE, name});
   const member = await backend.createMember();
@@ -61,7 +47,7 @@ export async function startReview(context: Context) {
 export async function queueReview(context: Context) {
   const {page, t} = context;
   const {member} = await startReview(context);
-  await interceptRequests(page, /^\/reviews$/, 'fail');
+  await failRequests(page, '**/reviews');
   await tapButton(page, t('review:post'));
   await waitForText(page, t('card:writeReview'));
   return member;
