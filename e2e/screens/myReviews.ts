@@ -37,6 +37,11 @@ defineScreens('myReviews', {
     await context.phone.update({isOnline: false});
     await openMyReviews(context);
   },
+  error: async context => {
+    await queueReview(context);
+    await failRequests(context.page, '**/me/reviews');
+    await openMyReviews(context);
+  },
   profileLoading: async context => {
     await stallRequests(context.page, '**/me/reviews');
     await context.phone.launch({member: await context.backend.createMember()});

@@ -17,7 +17,6 @@ import {
   openForm,
   startReview,
   moderateReview,
-  openMyReviews,
 } from '../support/reviewScenarios';
 import {type Scenario, defineScreens} from '../support/screenshots';
 
@@ -78,13 +77,12 @@ defineScreens('review', {
   },
   loadFailed: async context => {
     const {page, phone, backend, t} = context;
-    const {author} = await backend.createReview(
-      await backend.createPlace(PLACE),
-    );
-    await phone.launch({member: author});
-    await openMyReviews(context);
+    const place = await backend.createPlace(PLACE);
     await failRequests(page, CARD_URL);
-    await page.getByRole('button', {name: `${PLACE.name}, 5`}).tap();
+    await phone.launch({
+      member: await backend.createMember(),
+      storage: {photoPickerPlaceId: place.id},
+    });
     await waitForText(page, t('review:loadFailed'));
   },
   draftRestored: async context => {

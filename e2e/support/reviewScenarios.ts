@@ -47,7 +47,7 @@ export async function startReview(context: Context) {
 export async function queueReview(context: Context) {
   const {page, t} = context;
   const {member} = await startReview(context);
-  await failRequests(page, '**/reviews');
+  await failRequests(page, url => url.pathname === '/reviews');
   await tapButton(page, t('review:post'));
   await waitForText(page, t('card:writeReview'));
   return member;

@@ -5,6 +5,7 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import type {IconGlyph} from './Icon';
+import {ScreenScrollView} from './ScreenScrollView';
 
 interface SignInPromptProps {
   icon: IconGlyph;
@@ -12,13 +13,18 @@ interface SignInPromptProps {
   message: string;
 }
 
-/** The signed-out state of a screen that needs a member. */
+/** The body of a `Screen` that needs a member, for a visitor. */
 export function SignInPrompt({icon, message}: SignInPromptProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <EmptyState icon={icon} title={t('signedOutTitle')} message={message}>
-      <Button title={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
-    </EmptyState>
+    <ScreenScrollView>
+      <EmptyState icon={icon} title={t('signedOutTitle')} message={message}>
+        <Button
+          title={t('signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </EmptyState>
+    </ScreenScrollView>
   );
 }

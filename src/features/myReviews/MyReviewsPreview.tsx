@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
-import {ErrorNotice} from '@/components/ErrorNotice';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {SkeletonRows} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
+import {LoadFailedNotice} from './LoadFailedNotice';
 import {MyReviewRow} from './MyReviewRow';
 import {useMyReviewItems} from './useMyReviewItems';
 
@@ -47,11 +47,7 @@ export function MyReviewsPreview() {
       ))}
       {query.isPending && !hasItems && <SkeletonRows rowCount={2} />}
       {query.isLoadingError && (
-        <ErrorNotice
-          message={t('loadFailed')}
-          onRetry={() => query.refetch()}
-          className="mx-gutter mb-2"
-        />
+        <LoadFailedNotice onRetry={() => query.refetch()} />
       )}
       {query.data && !hasItems && (
         <Notice

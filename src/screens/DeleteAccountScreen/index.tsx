@@ -34,8 +34,8 @@ export function DeleteAccountScreen({
   }
   return (
     <Screen title={t('deleteAccount.title')}>
-      <ScreenScrollView>
-        {deletion.isSuccess ? (
+      {deletion.isSuccess ? (
+        <ScreenScrollView>
           <EmptyState
             icon={CircleCheck}
             title={t('deleteAccount.doneTitle')}
@@ -45,10 +45,10 @@ export function DeleteAccountScreen({
               onPress={() => navigation.popToTop()}
             />
           </EmptyState>
-        ) : (
-          <SignInPrompt icon={Trash} message={t('deleteAccount.signedOut')} />
-        )}
-      </ScreenScrollView>
+        </ScreenScrollView>
+      ) : (
+        <SignInPrompt icon={Trash} message={t('deleteAccount.signedOut')} />
+      )}
     </Screen>
   );
 }

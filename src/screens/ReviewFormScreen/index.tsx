@@ -6,6 +6,7 @@ import {usePlaceQuery} from '@/api/places';
 import {memberIdAtom} from '@/atoms/session';
 import {ErrorState} from '@/components/ErrorState';
 import {Screen} from '@/components/Screen';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {SignInPrompt} from '@/components/SignInPrompt';
 import {usePlaceText} from '@/features/places/usePlaceText';
 import type {ScreenProps} from '@/navigation/types';
@@ -25,10 +26,7 @@ export function ReviewFormScreen({route}: ScreenProps<'ReviewForm'>) {
   const place = source?.draft.place ?? placeQuery.data;
 
   function renderContent() {
-    if (source?.lockedReview) {
-      return isSignedIn && <LockedReview review={source.lockedReview} />;
-    }
-    if (source) {
+    if (source && !source.lockedReview) {
       // The editor stays mounted after a 401, so that its submission continues after Sign-in.
       return (
         <ReviewEditor
@@ -39,17 +37,23 @@ export function ReviewFormScreen({route}: ScreenProps<'ReviewForm'>) {
         />
       );
     }
+    if (!isSignedIn) {
+      return null;
+    }
+    if (source?.lockedReview) {
+      return <LockedReview review={source.lockedReview} />;
+    }
     if (placeQuery.isError && !placeQuery.isFetching) {
       return (
-        isSignedIn && (
+        <ScreenScrollView>
           <ErrorState
             title={t('loadFailed')}
             onRetry={() => placeQuery.refetch()}
           />
-        )
+        </ScreenScrollView>
       );
     }
-    return isSignedIn && <FormSkeleton />;
+    return <FormSkeleton />;
   }
 
   return (

@@ -1,7 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {memberAtom} from '@/atoms/session';
-import {pressButton} from '@/testing/actions';
+import {mockHardwareBack, pressButton} from '@/testing/actions';
 import {PLACE_ID, buildUser} from '@/testing/factories';
 import {mockServer, renderScreen} from '@/testing/render';
 import {startReviewServer} from '@/testing/reviewServer';
@@ -98,6 +99,17 @@ describe('the code step', () => {
 
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
       'giulia@example.com',
+    );
+  });
+
+  it('goes back to the address on Back only on Android', async () => {
+    const pressBack = mockHardwareBack();
+    await reachCodeStep();
+
+    await pressBack();
+
+    expect(screen.queryAllByLabelText('E-mail address')).toHaveLength(
+      Platform.select({android: 1, ios: 0}),
     );
   });
 

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmptyState} from '@/components/EmptyState';
-import {ErrorNotice} from '@/components/ErrorNotice';
 import {IconButton} from '@/components/IconButton';
 import {PagedList} from '@/components/PagedList';
+import {LoadFailedNotice} from '@/features/myReviews/LoadFailedNotice';
 import {MyReviewRow} from '@/features/myReviews/MyReviewRow';
 import {
   type MyReviewItem,
@@ -23,11 +23,7 @@ export function MyReviewList() {
     <>
       {/* Queued reviews fill the list, so it shows no error state of its own. */}
       {query.isLoadingError && items.length > 0 && (
-        <ErrorNotice
-          message={t('loadFailed')}
-          onRetry={() => query.refetch()}
-          className="mx-gutter mb-2"
-        />
+        <LoadFailedNotice onRetry={() => query.refetch()} />
       )}
       <PagedList
         query={query}

@@ -6,10 +6,10 @@ import {usePrefsQuery, useUpdatePrefs} from '@/api/notifications';
 import {ErrorNotice} from '@/components/ErrorNotice';
 import {ErrorState} from '@/components/ErrorState';
 import {Notice} from '@/components/Notice';
-import {SkeletonRows} from '@/components/Skeleton';
 import {SwitchRow} from '@/components/form/SwitchRow';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
 
+import {PreferencesSkeleton} from '../components/PreferencesSkeleton';
 import {PushPermissionNotice} from '../components/PushPermissionNotice';
 
 const PREFERENCES = [
@@ -25,7 +25,7 @@ export function PreferencesSection() {
   const update = useUpdatePrefs();
 
   if (query.isPending) {
-    return <SkeletonRows rowCount={PREFERENCES.length} />;
+    return <PreferencesSkeleton rowCount={PREFERENCES.length} />;
   }
   if (query.isLoadingError) {
     return (

@@ -18,7 +18,7 @@ export function VisitSection() {
     ? t('text.tooLong', {max: MAX_TEXT_LENGTH})
     : t('text.invalid');
   return (
-    <View className="gap-3 px-gutter py-5">
+    <View className="gap-4 px-gutter py-5">
       <TextField
         multiline
         label={t('text.label')}
