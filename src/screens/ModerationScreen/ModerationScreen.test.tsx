@@ -14,6 +14,10 @@ const report = {
   createdAt: '2027-01-07T10:00:00Z',
 };
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 async function renderQueueWithOneReport() {
   mockServer
     .onGet('/mod/reports')

@@ -5,6 +5,10 @@ import {mockServer, renderScreen} from '@/testing/render';
 
 const member = buildUser();
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 function mockNotifications(notifications) {
   mockServer
     .onGet('/notifications')

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Review} from '@/api/generated/model';
+import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {useLeaveGuard} from '@/features/leaveGuard/useLeaveGuard';
@@ -13,7 +14,7 @@ import {DeleteButton} from '../components/DeleteButton';
 
 /** A reported review can only be deleted, and a removed one only read. */
 export function LockedReview({review}: {review: Review}) {
-  const {t} = useTranslation('review');
+  const {t} = useTranslation(['review', 'common']);
   const {leave} = useLeaveGuard(false);
   const isReported = review.status === 'reported';
   const status = isReported ? 'reported' : 'removed';
@@ -28,7 +29,16 @@ export function LockedReview({review}: {review: Review}) {
         />
         <ReviewContent review={review} />
       </View>
-      {isReported && <DeleteButton review={review} onDelete={leave} />}
+      {isReported ? (
+        <DeleteButton review={review} onDelete={leave} />
+      ) : (
+        <Button
+          variant="secondary"
+          title={t('common:done')}
+          className="mx-gutter"
+          onPress={leave}
+        />
+      )}
     </ScreenScrollView>
   );
 }
