@@ -71,6 +71,8 @@ export type Scenario = (context: {
 async function applyVariant(page: Page, phone: Phone, variant: Variant) {
   const {colorScheme, width, height, fontScale} = variant;
   await page.emulateMedia({colorScheme});
+  // Chromium drops the change event if a render reads the media query before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize({width, height});
   await phone.update({fontScale});
 }
