@@ -38,6 +38,7 @@ export function MyReviewsPreview() {
             variant="text"
             title={t('seeAll')}
             label={t('seeAllLabel')}
+            className="ml-auto"
             onPress={() => navigation.navigate('MyReviews')}
           />
         )}

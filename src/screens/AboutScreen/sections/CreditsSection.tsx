@@ -17,12 +17,12 @@ export function CreditsSection() {
         title={t('place:osmCredit')}
         text={t('credits.data')}
       />
+      <LinkButton title={t('credits.action')} url={OSM_COPYRIGHT_URL} />
       <Topic
         icon={Type}
         title={t('credits.designTitle')}
         text={t('credits.design')}
       />
-      <LinkButton title={t('credits.action')} url={OSM_COPYRIGHT_URL} />
     </AboutSection>
   );
 }

@@ -7,7 +7,10 @@ import {useQueuedReviews} from '@/features/reviewQueue/queue';
 export function SignOutSheet({onCancel}: {onCancel: () => void}) {
   const {t} = useTranslation('profile');
   const signOut = useSignOut();
-  const count = useQueuedReviews().length;
+  // An entry with refused photos is only a notice: its review is posted.
+  const count = useQueuedReviews().filter(
+    ({state}) => state.type !== 'photosRefused',
+  ).length;
   const hasQueuedReviews = count > 0;
   return (
     <ConfirmationSheet
