@@ -1,7 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 
 import type {PlaceOptions} from './support/backend';
-import {getRows} from './support/card';
 import {expect, test} from './support/fixtures';
 import {pressByKeyboard} from './support/keyboard';
 
@@ -15,6 +14,10 @@ const THREE_CAFES: [PlaceOptions, PlaceOptions, PlaceOptions] = [
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name});
+}
+
+function getRows(page: Page): Locator {
+  return page.getByRole('region').getByRole('button', {name: /reviews?\b/});
 }
 
 function buildStreetOfCafes(placeCount: number): PlaceOptions[] {

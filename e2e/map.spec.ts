@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 
-import {getRows} from './support/card';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
 

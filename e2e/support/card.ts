@@ -18,8 +18,3 @@ export function getCard(page: Page): Locator {
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', {name, exact: true});
 }
-
-/** The rows of the open place list or toilet list. */
-export function getRows(page: Page): Locator {
-  return page.getByRole('region').getByRole('button', {name: /reviews?\b/});
-}

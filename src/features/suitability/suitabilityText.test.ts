@@ -19,7 +19,7 @@ describe('formatSuitabilitySummary', () => {
   it.each([
     ['reviews', 'Fits your needs'],
     ['singleReview', 'Fits your needs (from one review)'],
-    ['openStreetMap', 'Fits your needs (from OpenStreetMap)'],
+    ['openStreetMap', 'Fits your needs (OpenStreetMap)'],
   ])('with answerSource %s reads "%s"', (answerSource, expectedText) => {
     const suitability = evaluatePlace({
       features: {stepFree: {resolvedAnswer: 'yes', answerSource}},

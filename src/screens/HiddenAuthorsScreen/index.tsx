@@ -6,6 +6,7 @@ import {EmptyState} from '@/components/EmptyState';
 import {IntroducedList} from '@/components/IntroducedList';
 import {Screen} from '@/components/Screen';
 import {hiddenAuthorsAtom} from '@/features/hiddenAuthors/hiddenAuthors';
+import {ExploreMapButton} from '@/features/storedPlaces/ExploreMapButton';
 
 import {HiddenAuthorRow} from './components/HiddenAuthorRow';
 
@@ -23,8 +24,9 @@ export function HiddenAuthorsScreen() {
           <EmptyState
             icon={Eye}
             title={t('empty.title')}
-            message={t('empty.message')}
-          />
+            message={t('empty.message')}>
+            <ExploreMapButton />
+          </EmptyState>
         }
       />
     </Screen>

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue, useSetAtom} from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
@@ -37,7 +36,6 @@ interface ReviewOptionsSheetProps {
 export function ReviewOptionsSheet({review, onClose}: ReviewOptionsSheetProps) {
   const {t} = useTranslation(['card', 'common']);
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const showToast = useToast();
   const memberId = useAtomValue(memberIdAtom);
   const hideAuthor = useSetAtom(hideAuthorAtom);
@@ -53,8 +51,7 @@ export function ReviewOptionsSheet({review, onClose}: ReviewOptionsSheetProps) {
     }
   }, [isOwn, onClose]);
 
-  // A modal would cover Sign-in. The step and the typed reason wait for the return.
-  if (!isFocused || isOwn) {
+  if (isOwn) {
     return null;
   }
 
