@@ -31,7 +31,7 @@ export function Screen({title, isTask = false, onBack, children}: ScreenProps) {
           onPress={onBack ?? (() => navigation.goBack())}
         />
         {title && (
-          <Heading weight="semibold" numberOfLines={2} className="flex-1 py-2">
+          <Heading weight="semibold" numberOfLines={2} className="my-2 flex-1">
             {title}
           </Heading>
         )}

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
 
 import {MemberScreen} from '@/components/MemberScreen';
-import {ScreenScrollView} from '@/components/ScreenScrollView';
 
 import {PreferencesSection} from './sections/PreferencesSection';
 
@@ -13,9 +12,7 @@ export function NotificationSettingsScreen() {
       title={t('settings.title')}
       signedOutIcon={Bell}
       signedOutMessage={t('settings.signedOut')}>
-      <ScreenScrollView>
-        <PreferencesSection />
-      </ScreenScrollView>
+      <PreferencesSection />
     </MemberScreen>
   );
 }

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
 import {expireSessionAtom} from '@/atoms/session';
 import {allDraftsAtom} from '@/features/reviewQueue/storage';
@@ -51,7 +51,8 @@ describe('the draft', () => {
     await typeText('My words');
     adapters.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
     await pressButton('Entrance, add a photo');
-    await pressButton('Take a photo');
+    // Unlike `pressButton`, this does not wait for the camera to return.
+    await userEvent.press(screen.getByRole('button', {name: 'Take a photo'}));
     await screen.unmount();
 
     await renderScreen('Map', {adapters});

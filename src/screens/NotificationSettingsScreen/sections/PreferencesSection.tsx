@@ -6,6 +6,7 @@ import {usePrefsQuery, useUpdatePrefs} from '@/api/notifications';
 import {ErrorNotice} from '@/components/ErrorNotice';
 import {ErrorState} from '@/components/ErrorState';
 import {Notice} from '@/components/Notice';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {SwitchRow} from '@/components/form/SwitchRow';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
 
@@ -29,37 +30,44 @@ export function PreferencesSection() {
   }
   if (query.isLoadingError) {
     return (
-      <ErrorState
-        title={t('settings.loadError')}
-        onRetry={() => query.refetch()}
-      />
+      <ScreenScrollView>
+        <ErrorState
+          title={t('settings.loadError')}
+          onRetry={() => query.refetch()}
+        />
+      </ScreenScrollView>
     );
   }
   const prefs = update.isPending ? update.variables : query.data;
   return (
-    <View className="gap-4 px-gutter pt-2">
-      <PushPermissionNotice />
-      <View>
-        {PREFERENCES.map(({name, type}) => (
-          <View key={name} className="border-b border-divider">
-            <SwitchRow
-              title={t(`type.${type}.setting`)}
-              description={t(`type.${type}.description`)}
-              isOn={prefs[name]}
-              onChange={isOn => update.mutate({...prefs, [name]: isOn})}
-            />
-          </View>
-        ))}
+    // The bar keeps a failure in view, wherever the list has scrolled to.
+    <ScreenScrollView
+      actions={
+        update.isError && (
+          <ErrorNotice
+            message={t('settings.saveError', {
+              cause: getErrorMessage(update.error),
+            })}
+            onRetry={() => update.mutate(update.variables)}
+          />
+        )
+      }>
+      <View className="gap-4 px-gutter pt-2">
+        <PushPermissionNotice />
+        <View>
+          {PREFERENCES.map(({name, type}) => (
+            <View key={name} className="border-b border-divider">
+              <SwitchRow
+                title={t(`type.${type}.setting`)}
+                description={t(`type.${type}.description`)}
+                isOn={prefs[name]}
+                onChange={isOn => update.mutate({...prefs, [name]: isOn})}
+              />
+            </View>
+          ))}
+        </View>
+        <Notice tone="neutral" icon={Clock} message={t('settings.delay')} />
       </View>
-      {update.isError && (
-        <ErrorNotice
-          message={t('settings.saveError', {
-            cause: getErrorMessage(update.error),
-          })}
-          onRetry={() => update.mutate(update.variables)}
-        />
-      )}
-      <Notice tone="neutral" icon={Clock} message={t('settings.delay')} />
-    </View>
+    </ScreenScrollView>
   );
 }

@@ -76,12 +76,12 @@ export function PhotoSheet({
       <MenuRow
         icon={Camera}
         title={t('photos.camera')}
-        onPress={() => void pickPhoto('camera')}
+        onPress={() => pickPhoto('camera')}
       />
       <MenuRow
         icon={Images}
         title={t('photos.library')}
-        onPress={() => void pickPhoto('library')}
+        onPress={() => pickPhoto('library')}
       />
       {hasPhoto && (
         <MenuRow
