@@ -29,7 +29,12 @@ export function PhotoSlot({label, photo, onPress}: PhotoSlotProps) {
         onPress={onPress}
         className="gap-1.5">
         {photo ? <Thumbnail photo={photo} /> : <EmptyFrame />}
-        <Text size="label" weight="medium" className="text-center">
+        <Text
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          size="caption"
+          weight="medium"
+          className="text-center">
           {labelText}
         </Text>
       </TouchTarget>
