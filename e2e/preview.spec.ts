@@ -36,8 +36,11 @@ test('a test login in the side panel signs the framed app in', async ({
   await page.setViewportSize({width: 1200, height: 900});
   await page.goto('/');
   const app = page.frameLocator('iframe');
+  // The login reloads the frame, and only the signed-in app requests the member.
+  const memberRequest = page.waitForRequest('/me', {timeout: 30_000});
 
   await page.getByRole('button', {name: 'Giulia, member'}).click();
+  await memberRequest;
   await app.getByRole('button', {name: 'Profile'}).click();
 
   await expect(app.getByText('giulia@example.com')).toBeVisible();
