@@ -1,5 +1,9 @@
 import {act, render, screen} from '@testing-library/react-native';
 
+import {
+  addDestinationAtom,
+  recentDestinationsAtom,
+} from '@/features/storedPlaces/recentDestinations';
 import {pressButton} from '@/testing/actions';
 import {createTestAdapters} from '@/testing/adapters';
 import {buildPlace, buildUser} from '@/testing/factories';
@@ -80,5 +84,20 @@ describe('external navigation', () => {
     await renderScreen('Map', {member: buildUser()});
 
     expect(await screen.findByLabelText(/^E-mail/)).toBeOnTheScreen();
+  });
+});
+
+describe('an expired session', () => {
+  it('drops the member’s recent destinations', async () => {
+    mockServer.onGet('/me').reply(401, {code: 'unauthorized'});
+
+    const {store} = await renderScreen('Map', {
+      member: buildUser(),
+      initializeStore: appStore =>
+        appStore.set(addDestinationAtom, buildPlace()),
+    });
+
+    await screen.findByLabelText(/^E-mail/);
+    expect(store.get(recentDestinationsAtom)).toEqual([]);
   });
 });

@@ -1,3 +1,4 @@
+import {useExpiredSessionCleanup} from '@/features/account/useExpiredSessionCleanup';
 import {useMemberRefresh} from '@/features/account/useMemberRefresh';
 import {useTokenRevocation} from '@/features/account/useTokenRevocation';
 import {useNavigationAppSync} from '@/features/directions/useNavigationAppSync';
@@ -11,6 +12,7 @@ export function BackgroundTasks() {
   useLocationTracking();
   useMemberRefresh();
   useTokenRevocation();
+  useExpiredSessionCleanup();
   useReviewQueueSync();
   useNotificationSync();
   useLivePlaceUpdates();
