@@ -6,8 +6,9 @@ from typing import NamedTuple
 from sqlalchemy import delete
 
 from varco.catalog.bulk import copy_rows, execute_sql, format_array
+from varco.catalog.extract import Extract
 from varco.catalog.models import CatalogHouseNumber, CatalogNamedObject, CatalogStreet, CatalogTown
-from varco.catalog.records import Extract, Record
+from varco.catalog.records import Record
 from varco.catalog.streets import Street, StreetRegistry
 from varco.catalog.towns import Town
 from varco.extensions import db
@@ -65,7 +66,7 @@ def load_addresses(extract: Extract, region_id: int) -> AddressCounts:
 def _stage_segments(extract: Extract, registry: StreetRegistry) -> None:
     rows = (
         (registry.register_segment(record, length).name, f"[{mercator_points}]")
-        for record, length, mercator_points in extract.segments
+        for record, length, mercator_points in extract.iterate_segments()
     )
     copy_rows("staged_segment", ("street_name", "line"), rows)
 
@@ -73,7 +74,7 @@ def _stage_segments(extract: Extract, registry: StreetRegistry) -> None:
 def _stage_house_numbers(extract: Extract, registry: StreetRegistry) -> None:
     rows = (
         (registry.register_address(record).id, number, record.lat, record.lng, is_on_named_object)
-        for record, numbers, is_on_named_object in extract.addresses
+        for record, numbers, is_on_named_object in extract.iterate_addresses()
         for number in numbers
     )
     columns = ("street_id", "number", "lat", "lng", "is_on_named_object")
@@ -101,7 +102,7 @@ def _copy_named_objects(extract: Extract, region_id: int) -> int:
     find_town = extract.town_locator.find_town
     rows = (
         _build_named_row(region_id, record, find_town(record.lat, record.lng, record.city_tag))
-        for record in extract.named_objects
+        for record in extract.iterate_named_objects()
     )
     return copy_rows("catalog_named_object", NAMED_ROW_COLUMNS, rows)
 

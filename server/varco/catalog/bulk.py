@@ -4,6 +4,8 @@ import csv
 import io
 import json
 from collections.abc import Iterable, Iterator, Sequence
+from concurrent.futures import Future, ThreadPoolExecutor
+from functools import partial
 from itertools import islice
 from typing import TypeVar
 
@@ -12,6 +14,8 @@ from sqlalchemy import text
 from varco.extensions import db
 
 BATCH_SIZE = 20_000
+# Small, because PostgreSQL is idle during the first batch and Python during the last.
+COPY_BATCH_SIZE = 2000
 
 ItemT = TypeVar("ItemT")
 
@@ -30,16 +34,31 @@ def format_array(values: Sequence[str]) -> str:
 def copy_rows(
     table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]
 ) -> int:
-    """COPY `rows` in batches and return their count. None and "" are both stored as NULL."""
+    """COPY `rows` in batches and return their count. None and "" are both stored as NULL.
+
+    A thread sends each batch while the next is built, so iterating `rows` must not use the session.
+    """
     statement = f"COPY {table_name} ({', '.join(column_names)}) FROM STDIN (FORMAT csv)"
     cursor = db.session.connection().connection.cursor()
     row_count = 0
-    for batch in iterate_batches(rows):
-        buffer = io.StringIO()
-        csv.writer(buffer).writerows(batch)
-        buffer.seek(0)
-        cursor.copy_expert(statement, buffer)
-        row_count += len(batch)
+    pending_copy: Future[None] | None = None
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        for batch in iterate_batches(rows, COPY_BATCH_SIZE):
+            buffer = io.StringIO()
+            csv.writer(buffer).writerows(batch)
+            # One read for the whole batch, because the thread waits for the GIL before each.
+            copy_batch = partial(cursor.copy_expert, statement, buffer, size=buffer.tell())
+            buffer.seek(0)
+            if pending_copy:
+                pending_copy.result()
+            # A short batch is the last, so a small import starts no thread.
+            if len(batch) < COPY_BATCH_SIZE:
+                copy_batch()
+            else:
+                pending_copy = executor.submit(copy_batch)
+            row_count += len(batch)
+        if pending_copy:
+            pending_copy.result()
     return row_count
 
 

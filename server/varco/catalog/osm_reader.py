@@ -10,7 +10,14 @@ from typing import Any, NamedTuple
 import orjson
 import osmium
 import shapely
-from osmium.filter import GeoInterfaceFilter, IdFilter, InvertFilter, KeyFilter, TagFilter
+from osmium.filter import (
+    EntityFilter,
+    GeoInterfaceFilter,
+    IdFilter,
+    InvertFilter,
+    KeyFilter,
+    TagFilter,
+)
 from osmium.osm import NODE, RELATION, WAY
 
 from varco.catalog.errors import CatalogImportError
@@ -52,43 +59,55 @@ class Relation(NamedTuple):
 
 
 class OsmReader:
-    """Reads one object type per pass, so the file's objects may come in any order."""
+    """Reads in several passes, so the file's objects may come in any order."""
 
-    def __init__(self, path: Path, temporary_directory: Path) -> None:
+    def __init__(self, path: Path) -> None:
         self.skipped_way_count = 0
         self._path = path
         # Absolute, because libosmium downloads a path that starts with a URL scheme.
         self._file = osmium.io.File(path.absolute(), split_file_name(path)[1])
         self._geojson_factory = osmium.geom.GeoJSONFactory()
-        self._locations = osmium.index.create_map(
-            f"sparse_file_array,{temporary_directory / 'locations'}"
-        )
-        self._location_handler = osmium.NodeLocationsForWays(self._locations)
-        self._location_handler.ignore_errors()
 
-    def read_objects(self) -> Iterator[OsmObject]:
-        """Afterwards, `skipped_way_count` is the number of ways of which the file has no node."""
-        if self._path.suffix.lower() not in XML_SUFFIXES:
-            return self._read_all_types()
-        check_no_overpass_error(self._path)
+    def read_nodes(self) -> Iterator[OsmObject]:
+        return self._exclude_deleted(self._translate_errors(self._read_nodes()))
+
+    def read_ways_and_relations(self, locations_path: Path) -> Iterator[OsmObject]:
+        """Afterwards, `skipped_way_count` is the number of ways of which the file has no node.
+
+        Stores the position of every node in the new file `locations_path`.
+        """
+        if self._is_plain_xml():
+            check_no_overpass_error(self._path)
+        objects = self._read_ways_and_relations(locations_path)
+        return self._exclude_deleted(self._translate_errors(objects))
+
+    def _is_plain_xml(self) -> bool:
+        return self._path.suffix.lower() in XML_SUFFIXES
+
+    def _exclude_deleted(self, objects: Iterator[OsmObject]) -> Iterator[OsmObject]:
+        if not self._is_plain_xml():
+            return objects
         deleted_ids = find_deleted_provider_ids(self._path)
-        return (item for item in self._read_all_types() if item.provider_id not in deleted_ids)
+        return (item for item in objects if item.provider_id not in deleted_ids)
 
-    def _read_all_types(self) -> Iterator[OsmObject]:
+    def _read_ways_and_relations(self, locations_path: Path) -> Iterator[OsmObject]:
+        if osmium.FileProcessor(self._file).header.has_multiple_object_versions:
+            raise CatalogImportError(f"{self._path} is a change or history file, not an extract")
+        locations = osmium.index.create_map(f"sparse_file_array,{locations_path}")
+        location_handler = osmium.NodeLocationsForWays(locations)
+        location_handler.ignore_errors()
+        relations = list(self._read_area_relations(location_handler))
+        member_lines: MemberLines = {
+            way_id: None
+            for relation in relations
+            for way_id in relation.outer_way_ids + relation.inner_way_ids
+        }
+        yield from self._read_ways(location_handler, member_lines)
+        yield from _assemble_relations(relations, locations, member_lines)
+
+    def _translate_errors(self, objects: Iterator[OsmObject]) -> Iterator[OsmObject]:
         try:
-            if osmium.FileProcessor(self._file).header.has_multiple_object_versions:
-                raise CatalogImportError(
-                    f"{self._path} is a change or history file, not an extract"
-                )
-            relations = list(self._read_area_relations())
-            member_lines: MemberLines = {
-                way_id: None
-                for relation in relations
-                for way_id in relation.outer_way_ids + relation.inner_way_ids
-            }
-            yield from self._read_nodes()
-            yield from self._read_ways(member_lines)
-            yield from self._assemble_relations(relations, member_lines)
+            yield from objects
         except (RuntimeError, ValueError, IndexError, osmium.InvalidLocationError) as error:
             reason = " ".join(str(error).split())
             raise CatalogImportError(
@@ -102,17 +121,18 @@ class OsmReader:
 
     def _read_nodes(self) -> Iterator[OsmObject]:
         # GeoInterfaceFilter builds the tags and coordinates natively, at a third of the cost.
-        handlers = (self._location_handler, _build_relevance_filter(), GeoInterfaceFilter())
-        for node in self._iterate_objects(NODE, *handlers):
+        for node in self._iterate_objects(NODE, _build_relevance_filter(), GeoInterfaceFilter()):
             feature = node.__geo_interface__
             tags = feature["properties"]
             lng, lat = feature["geometry"]["coordinates"]
             yield OsmObject(f"osm:n{node.id}", tags, lat, lng, [], None, _get_edit_date(node, tags))
 
-    def _read_ways(self, member_lines: MemberLines) -> Iterator[OsmObject]:
+    def _read_ways(
+        self, location_handler: osmium.NodeLocationsForWays, member_lines: MemberLines
+    ) -> Iterator[OsmObject]:
         """Also fills in `member_lines`."""
         way_filter = _match_any(_build_relevance_filter(), IdFilter(member_lines))
-        for way in self._iterate_objects(WAY, way_filter, self._location_handler):
+        for way in self._iterate_objects(WAY, way_filter, location_handler):
             way_id, tags, points = way.id, _read_tags(way), self._read_points(way)
             if not points:
                 self.skipped_way_count += 1
@@ -143,20 +163,12 @@ class OsmReader:
             )
         return [[node.lon, node.lat] for node in way.nodes if node.location.valid()]
 
-    def _assemble_relations(
-        self, relations: list[Relation], member_lines: MemberLines
-    ) -> Iterator[OsmObject]:
-        for relation in relations:
-            members = list(map(member_lines.get, relation.outer_way_ids))
-            # Without its complete outer ring, a hole would be taken for the area.
-            if all(members):
-                members += map(member_lines.get, relation.inner_way_ids)
-            members += map(self._find_node_point, relation.node_ids)
-            if parts := list(filter(None, members)):
-                yield _assemble_relation(relation, parts)
-
-    def _read_area_relations(self) -> Iterator[Relation]:
-        for relation in self._iterate_objects(RELATION, _build_relevance_filter()):
+    def _read_area_relations(
+        self, location_handler: osmium.NodeLocationsForWays
+    ) -> Iterator[Relation]:
+        """The same pass gives every node to `location_handler`."""
+        handlers = (location_handler, EntityFilter(RELATION), _build_relevance_filter())
+        for relation in self._iterate_objects(NODE | RELATION, *handlers):
             tags = _read_tags(relation)
             if tags.get("type") not in AREA_RELATION_TYPES:
                 continue
@@ -172,13 +184,6 @@ class OsmReader:
                 inner_way_ids=[way.ref for way in ways if way.role == "inner"],
                 edit_date=_get_edit_date(relation, tags),
             )
-
-    def _find_node_point(self, node_id: int) -> shapely.Point | None:
-        try:
-            location = self._locations.get(node_id)
-        except KeyError:
-            return None
-        return shapely.Point(location.lon, location.lat) if location.valid() else None
 
 
 def split_file_name(path: Path) -> tuple[str, str]:
@@ -213,6 +218,27 @@ def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
 
 def _build_line(points: Points) -> shapely.Geometry:
     return shapely.LineString(points) if len(points) > 1 else shapely.Point(points[0])
+
+
+def _assemble_relations(
+    relations: list[Relation], locations: osmium.index.LocationTable, member_lines: MemberLines
+) -> Iterator[OsmObject]:
+    for relation in relations:
+        members = list(map(member_lines.get, relation.outer_way_ids))
+        # Without its complete outer ring, a hole would be taken for the area.
+        if all(members):
+            members += map(member_lines.get, relation.inner_way_ids)
+        members += (_find_node_point(locations, node_id) for node_id in relation.node_ids)
+        if parts := list(filter(None, members)):
+            yield _assemble_relation(relation, parts)
+
+
+def _find_node_point(locations: osmium.index.LocationTable, node_id: int) -> shapely.Point | None:
+    try:
+        location = locations.get(node_id)
+    except KeyError:
+        return None
+    return shapely.Point(location.lon, location.lat) if location.valid() else None
 
 
 def _assemble_relation(relation: Relation, parts: Sequence[shapely.Geometry]) -> OsmObject:

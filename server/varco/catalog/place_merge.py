@@ -1,7 +1,6 @@
 """Merges `staged_place` into the catalog, writing only the places that differ."""
 
 import json
-from collections.abc import Iterator
 from typing import NamedTuple
 
 from sqlalchemy import Uuid, column, select, table, text
@@ -128,7 +127,8 @@ def merge_places(region_id: int) -> PlaceChanges:
     return PlaceChanges(added_count, updated_count, deleted_count, unlisted_count)
 
 
-def _list_answer_rows() -> Iterator[tuple[object, ...]]:
+def _list_answer_rows() -> list[tuple[object, ...]]:
+    rows: list[tuple[object, ...]] = []
     statement = text(f"SELECT DISTINCT {', '.join(ANSWER_COLUMNS)} FROM staged_place")
     for subcategory, wheelchair, toilets_wheelchair in db.session.execute(statement).all():
         example = CatalogPlace(
@@ -141,7 +141,8 @@ def _list_answer_rows() -> Iterator[tuple[object, ...]]:
             json.dumps(value, separators=(",", ":")) if isinstance(value, dict) else value
             for value in values
         )
-        yield subcategory, wheelchair, toilets_wheelchair, *columns
+        rows.append((subcategory, wheelchair, toilets_wheelchair, *columns))
+    return rows
 
 
 def _recompute_reviewed_places() -> None:

@@ -1,9 +1,10 @@
 """Builds `staged_place`: a region's places, without duplicates and each with an address."""
 
 from varco.catalog.bulk import copy_rows, execute_sql, format_array
+from varco.catalog.extract import Extract
 from varco.catalog.geometry import EQUATOR_LENGTH_M, MERCATOR_SQL
 from varco.catalog.models import derive_place_id
-from varco.catalog.records import Extract, PlaceColumns, PlaceRecord
+from varco.catalog.records import PlaceColumns, PlaceRecord
 
 MAX_DUPLICATE_DISTANCE_M = 50
 MAX_NEAR_STREET_DISTANCE_M = 150
@@ -123,7 +124,7 @@ def stage_places(extract: Extract) -> int:
         )
 
     execute_sql(CREATE_PARSED_PLACES_SQL)
-    copy_rows("parsed_place", PARSED_COLUMNS, map(build_row, extract.places))
+    copy_rows("parsed_place", PARSED_COLUMNS, map(build_row, extract.iterate_places()))
     execute_sql(INDEX_STAGING_TABLES_SQL)
     execute_sql(REMOVE_DUPLICATES_SQL, distance_m=MAX_DUPLICATE_DISTANCE_M)
     return execute_sql(CREATE_STAGED_PLACES_SQL, distance_m=MAX_NEAR_STREET_DISTANCE_M)

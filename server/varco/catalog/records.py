@@ -2,10 +2,13 @@
 
 import math
 import pickle
+from collections import Counter
 from collections.abc import Iterable, Iterator
 from datetime import date
 from pathlib import Path
 from typing import Generic, NamedTuple, TypeVar
+
+import shapely
 
 from varco.catalog import tags as tag_values
 from varco.catalog.bulk import BATCH_SIZE
@@ -13,7 +16,7 @@ from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Subcategory, class
 from varco.catalog.geometry import format_mercator_points
 from varco.catalog.osm_reader import OsmObject, Tags, is_municipality
 from varco.catalog.tags import get_first_value, get_keyword, get_text
-from varco.catalog.towns import TOWN_KINDS, Town, TownLocator
+from varco.catalog.towns import TOWN_KINDS, Cell, Town, get_cell
 
 STREET_TYPES = {
     *("motorway", "trunk", "primary", "secondary", "tertiary", "unclassified", "residential"),
@@ -78,6 +81,12 @@ class PlaceRecord(NamedTuple):
     columns: PlaceColumns
 
 
+class TownRecord(NamedTuple):
+    town: Town
+    # Only a municipality has one.
+    boundary: shapely.Geometry | None
+
+
 class Spool(Generic[RecordT]):
     """An append-only sequence that keeps at most one batch in memory."""
 
@@ -105,28 +114,25 @@ class Spool(Generic[RecordT]):
         yield from self._batch
 
 
-class Extract:
-    """Everything that the catalog takes from one file."""
+class RecordSet:
+    """The records of `objects`. It is picklable, and its spools stay in the new `directory`."""
 
-    def __init__(self, objects: Iterable[OsmObject], temporary_directory: Path) -> None:
-        self.town_locator = TownLocator()
-        self.places = Spool[PlaceRecord](temporary_directory / "places")
-        self.segments = Spool[SegmentRecord](temporary_directory / "segments")
-        self.addresses = Spool[AddressRecord](temporary_directory / "addresses")
-        self.named_objects = Spool[Record](temporary_directory / "named_objects")
+    def __init__(self, objects: Iterable[OsmObject], directory: Path) -> None:
+        directory.mkdir()
+        self.towns: list[TownRecord] = []
+        self.city_tag_counts: Counter[tuple[str, Cell]] = Counter()
+        self.places = Spool[PlaceRecord](directory / "places")
+        self.segments = Spool[SegmentRecord](directory / "segments")
+        self.addresses = Spool[AddressRecord](directory / "addresses")
+        self.named_objects = Spool[Record](directory / "named_objects")
         for osm_object in objects:
             self._add_object(osm_object)
-        self.town_locator.build_indexes()
-
-    def is_empty(self) -> bool:
-        spools = (self.places, self.segments, self.addresses, self.named_objects)
-        return not any(spools) and not self.town_locator.towns
 
     def _add_object(self, osm_object: OsmObject) -> None:
         tags, lat, lng = osm_object.tags, osm_object.lat, osm_object.lng
         city_tag = get_text(tags, "addr:city")
         if city_tag:
-            self.town_locator.add_city_tag(city_tag, lat, lng)
+            self.city_tag_counts[city_tag, get_cell(lat, lng)] += 1
         street_name = get_text(tags, *tag_values.STREET_KEYS)
         numbers = tag_values.parse_house_numbers(tags)
         if numbers and (street_name or city_tag):
@@ -162,10 +168,11 @@ class Extract:
                 record.lat,
                 record.lng,
             )
-            if is_municipality(tags) and outline:
-                self.town_locator.add_municipality(town, osm_object.area)
-            else:
-                self.town_locator.add_town(town)
+            if not (is_municipality(tags) and outline):
+                self.towns.append(TownRecord(town, None))
+            # What remains of a clipped boundary says nothing about where its town is.
+            elif osm_object.area is not None:
+                self.towns.append(TownRecord(town, osm_object.area))
         elif tags.get("place") == "square" or (outline and tags.get("highway") in STREET_TYPES):
             points = outline or [[record.lng, record.lat]]
             length = math.dist(points[0], points[-1])

@@ -1,8 +1,6 @@
 """Imports an OpenStreetMap extract as one region of the catalog."""
 
-import gc
-from collections.abc import Callable, Iterable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable, Iterable
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
@@ -13,16 +11,14 @@ from sqlalchemy.dialects.postgresql import insert
 from varco.catalog.address_loader import AddressCounts, load_addresses
 from varco.catalog.bulk import execute_sql
 from varco.catalog.errors import CatalogImportError
+from varco.catalog.extract import Extract, defer_garbage_collection, read_extract
 from varco.catalog.models import CatalogRegion
-from varco.catalog.osm_reader import OsmObject, OsmReader, split_file_name
+from varco.catalog.osm_reader import OsmObject, split_file_name
 from varco.catalog.place_merge import PlaceChanges, merge_places
 from varco.catalog.place_staging import stage_places
-from varco.catalog.records import Extract
 from varco.extensions import db
 from varco.search.indexing import index_region_addresses
 from varco.transactions import commit_transaction
-
-GC_THRESHOLD = 500_000
 
 # The table lock queues imports behind each other; nothing else writes to catalog_region.
 BEGIN_IMPORT_SQL = """
@@ -70,14 +66,12 @@ def import_catalog(
     if not region_name:
         raise CatalogImportError("The region name must not be blank")
     _check_database()
-    with _defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
-        directory = Path(directory_name)
-        reader = OsmReader(path, directory)
-        extract = Extract(progress.track_objects(reader.read_objects()), directory)
+    with defer_garbage_collection(), TemporaryDirectory(prefix="varco-import-") as directory_name:
+        extract = read_extract(path, Path(directory_name), progress.track_objects)
         if extract.is_empty():
             raise CatalogImportError(f"{path} contains no places, streets, addresses or towns")
-        if reader.skipped_way_count:
-            progress.report_skipped_ways(reader.skipped_way_count)
+        if extract.skipped_way_count:
+            progress.report_skipped_ways(extract.skipped_way_count)
         try:
             counts = _load_region(extract, region_name, progress.start_step)
             commit_transaction()
@@ -86,17 +80,6 @@ def import_catalog(
             raise
     db.session.expire_all()
     return counts
-
-
-@contextmanager
-def _defer_garbage_collection() -> Iterator[None]:
-    """At the default threshold, rescanning the acyclic batches takes a quarter of the time."""
-    thresholds = gc.get_threshold()
-    gc.set_threshold(GC_THRESHOLD)
-    try:
-        yield
-    finally:
-        gc.set_threshold(*thresholds)
 
 
 def _validate_file(path: Path) -> None:

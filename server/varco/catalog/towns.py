@@ -63,19 +63,17 @@ class TownLocator:
         if not self._find_named_town(town.name, town.lat, town.lng, MAX_DUPLICATE_DISTANCE_M):
             self._register_town(town)
 
-    def add_municipality(self, town: Town, boundary: shapely.Geometry | None) -> None:
+    def add_municipality(self, town: Town, boundary: shapely.Geometry) -> None:
         """Give `boundary` to the settlement of the same name, which was added before, if any."""
-        # What remains of a clipped boundary says nothing about where its town is.
-        if boundary is None:
-            return
         namesake = self._find_named_town(town.name, town.lat, town.lng, MAX_NAMESAKE_DISTANCE_M)
         if namesake is None:
             self._register_town(town)
         shapely.prepare(boundary)
         self._boundaries.append((namesake or town, boundary))
 
-    def add_city_tag(self, city_tag: str, lat: float, lng: float) -> None:
-        self._city_tag_counts[city_tag, _get_cell(lat, lng)] += 1
+    def add_city_tags(self, counts: Counter[tuple[str, Cell]]) -> None:
+        """`counts` holds the uses of each `addr:city` value in each cell."""
+        self._city_tag_counts.update(counts)
 
     def build_indexes(self) -> None:
         self._boundary_tree = shapely.STRtree([boundary for _, boundary in self._boundaries])
@@ -89,7 +87,7 @@ class TownLocator:
 
     def find_town(self, lat: float, lng: float, city_tag: str | None = None) -> Town | None:
         """Try the object's `addr:city`, a boundary, nearby addresses, then nearby settlements."""
-        cell = _get_cell(lat, lng)
+        cell = get_cell(lat, lng)
         if city_tag and (town := self._town_by_city_tag.get((city_tag, cell))):
             return town
         for town, boundary in self._list_boundaries(cell):
@@ -144,7 +142,7 @@ class TownLocator:
         return town if town and measure_relative_distance(town) <= MAX_RELATIVE_DISTANCE else None
 
 
-def _get_cell(lat: float, lng: float) -> Cell:
+def get_cell(lat: float, lng: float) -> Cell:
     return round(lat / CELL_SIZE_DEGREES), round(lng / CELL_SIZE_DEGREES)
 
 

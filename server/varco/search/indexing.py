@@ -1,8 +1,9 @@
 """Builds the search index from the catalog, inside the import's transaction."""
 
 import uuid
-from collections.abc import Iterable, Iterator
-from functools import lru_cache
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import lru_cache, partial
 from typing import Any, NamedTuple
 
 from sqlalchemy import Row, Select, Text, cast, delete, func, select, text
@@ -21,6 +22,9 @@ from varco.search.lexicon import STOP_WORDS, list_aliases
 from varco.search.models import EntryType, SearchEntry, SearchWord
 from varco.search.normalization import derive_name_variants, split_town_name, split_words
 from varco.search.towns import get_town_size
+
+SourceRow = Row[*tuple[Any, ...]]
+SourceSelect = Select[*tuple[Any, ...]]
 
 INSERT_WORDS = text("""
     INSERT INTO search_word SELECT unnest(string_to_array(:words, ' ')) ON CONFLICT DO NOTHING
@@ -60,8 +64,13 @@ def rebuild_index() -> None:
 def index_region_addresses(region_id: int) -> None:
     """Replace the entries of the region's towns, streets and named objects."""
     db.session.execute(delete(SearchEntry).where(SearchEntry.region_id == region_id))
-    vocabulary: set[str] = set()
-    _write_entries(_build_address_rows(region_id, vocabulary), vocabulary)
+    towns = _select_region_rows(CatalogTown, region_id, CatalogTown.kind)
+    streets = _select_region_rows(CatalogStreet, region_id)
+    named_objects = _select_region_rows(CatalogNamedObject, region_id)
+    with _begin_bulk_write() as vocabulary:
+        _copy_entries(towns, partial(_build_town_row, region_id, vocabulary))
+        _copy_entries(streets, partial(_build_street_row, region_id, vocabulary))
+        _copy_entries(named_objects, partial(_build_named_object_row, region_id, vocabulary))
 
 
 def index_places(place_ids: Select[uuid.UUID]) -> None:
@@ -70,69 +79,63 @@ def index_places(place_ids: Select[uuid.UUID]) -> None:
         delete(SearchEntry).where(SearchEntry.place_id.in_(place_ids)),
         execution_options={"synchronize_session": False},
     )
-    vocabulary: set[str] = set()
-    _write_entries(_build_place_rows(place_ids, vocabulary), vocabulary)
+    places = _select_named_rows(CatalogPlace, CatalogPlace.subcategory, CatalogPlace.address)
+    places = places.where(CatalogPlace.id.in_(place_ids), CatalogPlace.is_listed)
+    with _begin_bulk_write() as vocabulary:
+        _copy_entries(places, partial(_build_place_row, vocabulary))
 
 
-def _build_address_rows(region_id: int, vocabulary: set[str]) -> Iterator[EntryRow]:
-    for town in _stream_region_rows(CatalogTown, region_id, CatalogTown.kind):
-        variants = derive_name_variants([town.name, *town.alternative_names])
-        town_keys = " ".join(
-            key for variant in variants for key in keys.list_town_keys(variant.split())
-        )
-        prominence = get_town_size(town.kind).prominence
-        yield _build_row(
-            EntryType.TOWN,
-            town,
-            vocabulary,
-            town_keys,
-            region_id=region_id,
-            town_kind=town.kind,
-            prominence=prominence,
-        )
-    street_key = keys.format_type_key(EntryType.STREET)
-    for street in _stream_region_rows(CatalogStreet, region_id):
-        yield _build_row(
-            EntryType.STREET,
-            street,
-            vocabulary,
-            street_key,
-            region_id=region_id,
-            street_id=street.id,
-        )
-    for named_object in _stream_region_rows(CatalogNamedObject, region_id):
-        yield _build_row(EntryType.NAMED_OBJECT, named_object, vocabulary, "", region_id=region_id)
-
-
-def _build_place_rows(place_ids: Select[uuid.UUID], vocabulary: set[str]) -> Iterator[EntryRow]:
-    statement = _select_named_rows(CatalogPlace, CatalogPlace.subcategory, CatalogPlace.address)
-    statement = statement.where(CatalogPlace.id.in_(place_ids), CatalogPlace.is_listed)
-    for place in db.session.connection().execute(statement):
-        place_id, _, _, town_name, _, _, subcategory, address = place
-        street = address.removesuffix(town_name or "").rstrip("0123456789, ")
-        place_keys = f"{keys.format_type_key(subcategory)} {_format_street_keys(street)}"
-        yield _build_row(
-            EntryType.PLACE,
-            place,
-            vocabulary,
-            place_keys,
-            place_id=place_id,
-            subcategory=subcategory,
-            address=address,
-        )
-
-
-def _stream_region_rows(
-    model: type[CatalogTown | CatalogStreet | CatalogNamedObject], region_id: int, *columns: Any
-) -> Iterable[Row[*tuple[Any, ...]]]:
-    return db.session.connection().execute(
-        _select_named_rows(model, *columns).where(model.region_id == region_id)
+def _build_town_row(region_id: int, vocabulary: set[str], town: SourceRow) -> EntryRow:
+    variants = derive_name_variants([town.name, *town.alternative_names])
+    town_keys = " ".join(
+        key for variant in variants for key in keys.list_town_keys(variant.split())
     )
+    return _build_row(
+        EntryType.TOWN,
+        town,
+        vocabulary,
+        town_keys,
+        region_id=region_id,
+        town_kind=town.kind,
+        prominence=get_town_size(town.kind).prominence,
+    )
+
+
+def _build_street_row(region_id: int, vocabulary: set[str], street: SourceRow) -> EntryRow:
+    street_key = keys.format_type_key(EntryType.STREET)
+    return _build_row(
+        EntryType.STREET, street, vocabulary, street_key, region_id=region_id, street_id=street.id
+    )
+
+
+def _build_named_object_row(region_id: int, vocabulary: set[str], source: SourceRow) -> EntryRow:
+    return _build_row(EntryType.NAMED_OBJECT, source, vocabulary, "", region_id=region_id)
+
+
+def _build_place_row(vocabulary: set[str], place: SourceRow) -> EntryRow:
+    place_id, _, _, town_name, _, _, subcategory, address = place
+    street = address.removesuffix(town_name or "").rstrip("0123456789, ")
+    place_keys = f"{keys.format_type_key(subcategory)} {_format_street_keys(street)}"
+    return _build_row(
+        EntryType.PLACE,
+        place,
+        vocabulary,
+        place_keys,
+        place_id=place_id,
+        subcategory=subcategory,
+        address=address,
+    )
+
+
+def _select_region_rows(
+    model: type[CatalogTown | CatalogStreet | CatalogNamedObject], region_id: int, *columns: Any
+) -> SourceSelect:
+    return _select_named_rows(model, *columns).where(model.region_id == region_id)
 
 
 def _select_named_rows(
     model: type[CatalogTown | CatalogStreet | CatalogNamedObject | CatalogPlace], *columns: Any
-) -> Select[*tuple[Any, ...]]:
+) -> SourceSelect:
     # In map order, so that the entries of one lookup share few pages.
     return (
         select(
@@ -151,7 +154,7 @@ def _select_named_rows(
 
 def _build_row(
     entry_type: EntryType,
-    source: Row[*tuple[Any, ...]],
+    source: SourceRow,
     vocabulary: set[str],
     extra_keys: str,
     **columns: Any,
@@ -193,12 +196,20 @@ def _format_street_keys(street: str) -> str:
     )
 
 
-def _write_entries(rows: Iterable[EntryRow], vocabulary: set[str]) -> None:
+def _copy_entries(sources: SourceSelect, build_row: Callable[[SourceRow], EntryRow]) -> None:
+    for partition in db.session.connection().execute(sources).partitions():
+        copy_rows(SearchEntry.__tablename__, EntryRow._fields, map(build_row, partition))
+
+
+@contextmanager
+def _begin_bulk_write() -> Iterator[set[str]]:
+    """Yield the vocabulary of the entries that the block writes, and store it afterwards."""
     # GIN merges its pending list in sorted batches, far faster than it inserts key by key.
     db.session.execute(
         text("SET LOCAL gin_pending_list_limit = '32MB'; SET LOCAL work_mem = '64MB'")
     )
-    copy_rows(SearchEntry.__tablename__, EntryRow._fields, rows)
+    vocabulary: set[str] = set()
+    yield vocabulary
     db.session.execute(text("SELECT gin_clean_pending_list('ix_search_entry_keys')"))
     for words in iterate_batches(sorted(vocabulary)):
         db.session.execute(INSERT_WORDS, {"words": " ".join(words)})
