@@ -62,5 +62,5 @@ test('keyboard only: a search opens a card', async ({page, phone}) => {
     page.getByRole('button', {name: /^Libreria Aurora, .*, Place/}),
   );
 
-  await expect(page.locator(':focus')).toContainText('Libreria Aurora');
+  await expect(page.locator(':focus')).toHaveAccessibleName('Libreria Aurora');
 });
