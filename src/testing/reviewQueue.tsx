@@ -1,7 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {onlineManager} from '@tanstack/react-query';
 import {act} from '@testing-library/react-native';
 
-import type {PhotoLabel} from '@/api/generated/model';
+import type {PhotoLabel, Review} from '@/api/generated/model';
 import type {AppStore} from '@/atoms/adapters';
 import {type Member, startSessionAtom} from '@/atoms/session';
 import {QueuedReviewNotice} from '@/features/reviewQueue/QueuedReviewNotice';
@@ -12,6 +13,7 @@ import {
   createEmptyValues,
 } from '@/features/reviewQueue/reviewValues';
 import type {ReviewDraft} from '@/features/reviewQueue/schemas';
+import {allEntriesAtom} from '@/features/reviewQueue/storage';
 import {useReviewQueueSync} from '@/features/reviewQueue/useReviewQueueSync';
 
 import {PLACE_ID, buildPlace, buildUser} from './factories';
@@ -20,6 +22,10 @@ import {
   type RenderOptions,
   renderWithProviders,
 } from './render';
+import type {ReviewServer} from './reviewServer';
+
+export const FIRST_BACKOFF_MS = 2_000;
+export const HOUR_MS = 3_600_000;
 
 /** Returns the default user's new review of the default place. */
 export function buildDraft(
@@ -76,4 +82,20 @@ export async function signIn(store: AppStore, user: Member): Promise<void> {
   await act(() =>
     store.set(startSessionAtom, {token: `token-${user.id}`, user}),
   );
+}
+
+export async function setOnline(isOnline: boolean): Promise<void> {
+  await act(() => onlineManager.setOnline(isOnline));
+}
+
+/** Expects the default user's review to be the server's only one, and the queue to be empty. */
+export function expectPostedOnce(
+  server: ReviewServer,
+  store: AppStore,
+  content: Partial<Review> = {},
+): void {
+  expect(server.reviews).toMatchObject([
+    {id: 'queued-review', userId: buildUser().id, ...content},
+  ]);
+  expect(store.get(allEntriesAtom)).toEqual([]);
 }

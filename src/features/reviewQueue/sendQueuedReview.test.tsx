@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {endSessionAtom} from '@/atoms/session';
 import {buildReview} from '@/testing/factories';
 import {
+  FIRST_BACKOFF_MS,
   advanceTime,
   buildDraft,
   buildPickedPhoto,
@@ -13,7 +14,6 @@ import {startReviewServer} from '@/testing/reviewServer';
 
 import {queuedReviewsAtom} from './queue';
 
-const FIRST_BACKOFF_MS = 2_000;
 const DRAFT = buildDraft({
   photos: [buildPickedPhoto('entrance'), buildPickedPhoto('toilet')],
 });
