@@ -10,9 +10,10 @@ import {
 import {useAtomValue, useSetAtom} from 'jotai';
 
 import {memberIdAtom} from '@/atoms/session';
-import {discardReviewAtom} from '@/features/reviewQueue/queue';
+import {removeReviewAtom} from '@/features/reviewQueue/queue';
 
 import {useApi} from './ApiProvider';
+import type {Api} from './client';
 import {parseRequestFailure} from './errors';
 import type {MyReview, MyReviewPage, Place, Review} from './generated/model';
 import {useApplyPlaceUpdate} from './places';
@@ -76,30 +77,35 @@ export function useApplyReviewChange(): (place: Place) => Promise<void> {
   };
 }
 
+/** Returns the card without the review. Safe to repeat. */
+export async function deleteOwnReview(
+  api: Api,
+  {id, placeId}: Pick<Review, 'id' | 'placeId'>,
+): Promise<Place> {
+  try {
+    return (await api.deleteReview(id)).data.place;
+  } catch (error) {
+    if (parseRequestFailure(error).code !== 'not_found') {
+      throw error;
+    }
+    // The review never arrived, or an earlier attempt or another device has deleted it.
+    return (await api.getPlace(placeId)).data;
+  }
+}
+
 /** Also drops the place's draft and queue entry, which would bring the review back. */
-export function useDeleteReviewMutation({
-  id,
-  placeId,
-}: Pick<Review, 'id' | 'placeId'>): UseMutationResult<Place, Error, void> {
+export function useDeleteReviewMutation(
+  review: Pick<Review, 'id' | 'placeId'>,
+): UseMutationResult<Place, Error, void> {
   const api = useApi();
   const memberId = useAtomValue(memberIdAtom);
-  const discardReview = useSetAtom(discardReviewAtom);
+  const removeReview = useSetAtom(removeReviewAtom);
   const applyReviewChange = useApplyReviewChange();
   return useMutation({
-    mutationFn: async () => {
-      try {
-        return (await api.deleteReview(id)).data.place;
-      } catch (error) {
-        if (parseRequestFailure(error).code !== 'not_found') {
-          throw error;
-        }
-        // An earlier attempt or another device has already deleted the review.
-        return (await api.getPlace(placeId)).data;
-      }
-    },
+    mutationFn: () => deleteOwnReview(api, review),
     onSuccess: place => {
       if (memberId !== null) {
-        discardReview({memberId, place});
+        removeReview({memberId, place});
       }
       return applyReviewChange(place);
     },

@@ -8,7 +8,7 @@ import {mockServer} from './render';
 /** Status, body and headers. */
 type Reply = [number, object?, Record<string, string>?];
 
-type Operation = 'create' | 'update' | 'upload';
+type Operation = 'create' | 'update' | 'delete' | 'upload' | 'deletePhoto';
 
 /** `lostResponse` applies the request, then fails it with a network error. */
 type Fault = Reply | 'lostResponse';
@@ -35,7 +35,9 @@ export function startReviewServer(reviews: Review[] = []): ReviewServer {
   const faults: Record<Operation, Fault[]> = {
     create: [],
     update: [],
+    delete: [],
     upload: [],
+    deletePhoto: [],
   };
   const holds: Partial<Record<Operation, Promise<void>>> = {};
 
@@ -86,14 +88,16 @@ export function startReviewServer(reviews: Review[] = []): ReviewServer {
       return [200, {review, place: buildCard(request)}];
     }),
   );
-  mockServer.onDelete(/^\/reviews\//).reply(request => {
-    const index = reviews.findIndex(({id}) => id === getPathId(request));
-    if (index === -1) {
-      return [404, {code: 'not_found'}];
-    }
-    reviews.splice(index, 1);
-    return [200, {place: buildCard(request)}];
-  });
+  mockServer.onDelete(/^\/reviews\//).reply(
+    addFaults('delete', request => {
+      const index = reviews.findIndex(({id}) => id === getPathId(request));
+      if (index === -1) {
+        return [404, {code: 'not_found'}];
+      }
+      reviews.splice(index, 1);
+      return [200, {place: buildCard(request)}];
+    }),
+  );
   mockServer.onPost(/\/photos$/).reply(
     addFaults('upload', request => {
       const [id, label] = ['id', 'label'].map(name => request.data.get(name));
@@ -103,12 +107,16 @@ export function startReviewServer(reviews: Review[] = []): ReviewServer {
       return [201, photo];
     }),
   );
-  mockServer.onDelete(/^\/photos\//).reply(request => {
-    for (const review of reviews) {
-      review.photos = review.photos.filter(({id}) => id !== getPathId(request));
-    }
-    return [204];
-  });
+  mockServer.onDelete(/^\/photos\//).reply(
+    addFaults('deletePhoto', request => {
+      for (const review of reviews) {
+        review.photos = review.photos.filter(
+          ({id}) => id !== getPathId(request),
+        );
+      }
+      return [204];
+    }),
+  );
 
   return {
     reviews,

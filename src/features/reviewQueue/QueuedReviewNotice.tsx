@@ -8,7 +8,7 @@ import {useOpenReviewForm} from '@/features/reviews/useOpenReviewForm';
 
 import {ConflictSheet} from './ConflictSheet';
 import {DiscardSheet} from './DiscardSheet';
-import {removeRevisionAtom, useQueuedReview} from './queue';
+import {discardEntryAtom, useQueuedReview} from './queue';
 import {isAwaitingMember} from './queueRules';
 import type {QueuedReview} from './schemas';
 import {useQueueStatus} from './useQueueStatus';
@@ -31,11 +31,11 @@ export function QueuedReviewNotice({placeId}: {placeId: string}) {
 function EntryActions({entry}: {entry: QueuedReview}) {
   const {t} = useTranslation('review');
   const openReviewForm = useOpenReviewForm();
-  const removeRevision = useSetAtom(removeRevisionAtom);
+  const discardEntry = useSetAtom(discardEntryAtom);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
   const closeSheet = () => setIsSheetOpen(false);
-  const discardEntry = () => removeRevision(entry.revisionId);
+  const handleDiscard = () => discardEntry(entry);
 
   if (entry.state.type === 'conflict') {
     return (
@@ -50,7 +50,7 @@ function EntryActions({entry}: {entry: QueuedReview}) {
           <ConflictSheet
             entry={entry}
             onReplace={closeSheet}
-            onDiscard={discardEntry}
+            onDiscard={handleDiscard}
             onClose={closeSheet}
           />
         )}
@@ -70,10 +70,14 @@ function EntryActions({entry}: {entry: QueuedReview}) {
         isCompact
         variant={isReviewPosted ? 'text' : 'destructiveText'}
         title={t(isReviewPosted ? 'queue.dismiss' : 'queue.discard')}
-        onPress={isReviewPosted ? discardEntry : openSheet}
+        onPress={isReviewPosted ? handleDiscard : openSheet}
       />
       {isSheetOpen && (
-        <DiscardSheet onConfirm={discardEntry} onCancel={closeSheet} />
+        <DiscardSheet
+          isEdit={entry.isPosted}
+          onConfirm={handleDiscard}
+          onCancel={closeSheet}
+        />
       )}
     </>
   );

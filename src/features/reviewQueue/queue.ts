@@ -4,6 +4,7 @@ import {v4 as generateUuid} from 'uuid';
 import {memberIdAtom} from '@/atoms/session';
 
 import {removeDraftAtom} from './drafts';
+import {createEmptyValues} from './reviewValues';
 import type {QueuedReview, ReviewDraft} from './schemas';
 import {
   type ReviewKey,
@@ -13,11 +14,16 @@ import {
   upsertItem,
 } from './storage';
 
-/** The signed-in member's entries, oldest first. */
-export const queuedReviewsAtom = atom(get => {
+/** The signed-in member's entries, discarded ones included, oldest first. */
+export const memberEntriesAtom = atom(get => {
   const memberId = get(memberIdAtom);
   return get(allEntriesAtom).filter(entry => entry.memberId === memberId);
 });
+
+/** The entries that the signed-in member sees. */
+export const queuedReviewsAtom = atom(get =>
+  get(memberEntriesAtom).filter(entry => !entry.isDiscarded),
+);
 
 /** The upload in flight. `fraction` is between 0 and 1. */
 export const uploadProgressAtom = atom<{
@@ -33,7 +39,7 @@ export function useQueuedReview(placeId: string): QueuedReview | undefined {
   return useQueuedReviews().find(entry => entry.place.id === placeId);
 }
 
-/** Turns a draft into an entry. An earlier entry for the place passes on its review's identity. */
+/** Turns a draft into an entry. An earlier entry for the place, even a discarded one, passes on its review's identity. */
 export const enqueueReviewAtom = atom(null, (get, set, draft: ReviewDraft) => {
   const {reviewId, isPosted} =
     get(allEntriesAtom).find(entry => hasSameKey(entry, draft)) ?? draft;
@@ -44,6 +50,7 @@ export const enqueueReviewAtom = atom(null, (get, set, draft: ReviewDraft) => {
       isPosted,
       revisionId: generateUuid(),
       isContentSaved: false,
+      isDiscarded: false,
       state: {type: 'pending'},
     }),
   );
@@ -85,15 +92,41 @@ export const replaceExistingReviewAtom = atom(
 
 /** Makes every entry that waits for a backoff due now. `Retry-After` still applies. */
 export const resetBackoffAtom = atom(null, (get, set) => {
-  get(queuedReviewsAtom)
+  get(memberEntriesAtom)
     .filter(({state}) => state.type === 'retrying')
     .forEach(({revisionId}) =>
       set(updateRevisionAtom, revisionId, {state: {type: 'pending'}}),
     );
 });
 
-/** Removes the entry and the draft of one place. */
-export const discardReviewAtom = atom(null, (_, set, key: ReviewKey) => {
+/**
+ * Removes an edit or a conflict. A new review may have reached the server without a response, so
+ * its entry stays, without content, until the review with its `reviewId` is deleted.
+ */
+export const discardEntryAtom = atom(null, (_, set, entry: QueuedReview) => {
+  if (entry.isPosted || entry.state.type === 'conflict') {
+    set(removeRevisionAtom, entry.revisionId);
+  } else {
+    set(updateRevisionAtom, entry.revisionId, {
+      revisionId: generateUuid(),
+      isDiscarded: true,
+      values: createEmptyValues(),
+      state: {type: 'pending'},
+    });
+  }
+});
+
+/** Discards the entry and the draft of one place. */
+export const discardReviewAtom = atom(null, (get, set, key: ReviewKey) => {
+  const entry = get(allEntriesAtom).find(item => hasSameKey(item, key));
+  if (entry) {
+    set(discardEntryAtom, entry);
+  }
+  set(removeDraftAtom, key);
+});
+
+/** For a review that the server has deleted: removes the entry and the draft of its place. */
+export const removeReviewAtom = atom(null, (_, set, key: ReviewKey) => {
   set(allEntriesAtom, entries =>
     entries.filter(entry => !hasSameKey(entry, key)),
   );

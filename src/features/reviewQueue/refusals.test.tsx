@@ -45,6 +45,7 @@ describe('after another 4xx', () => {
 
     await pressButton('Discard');
     await pressButton('Yes, discard');
+    await advanceTime();
 
     expect(store.get(allEntriesAtom)).toEqual([]);
   });

@@ -60,6 +60,8 @@ export const queuedReviewSchema = v.object({
   revisionId: v.string(),
   /** True once the server has this revision's content, and only photos remain. */
   isContentSaved: v.boolean(),
+  /** True when the member has discarded a new review, and only deleting the server's copy remains. */
+  isDiscarded: v.boolean(),
   state: queueStateSchema,
 });
 

@@ -3,8 +3,10 @@ import {parseRequestFailure} from '@/api/errors';
 import type {Photo, Place, ReviewResult} from '@/api/generated/model';
 import {type AppStore, adaptersAtom} from '@/atoms/adapters';
 
+import {deleteDiscardedReview} from './deleteDiscardedReview';
+import {markDraftPostedAtom} from './drafts';
 import {
-  queuedReviewsAtom,
+  memberEntriesAtom,
   removeRevisionAtom,
   updateRevisionAtom,
   uploadProgressAtom,
@@ -14,6 +16,9 @@ import {type ReviewPhoto, buildReviewContent} from './reviewValues';
 import type {PhotoRefusal, QueuedReview} from './schemas';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** A 404 means that the photo is already deleted, and says nothing about its review. */
+const PHOTO_DELETED_STATUSES = [204, 404];
 
 export interface SendContext {
   /** Must carry the token of the entry's member. */
@@ -29,32 +34,15 @@ export async function sendQueuedReview(
   entry: QueuedReview,
   context: SendContext,
 ): Promise<void> {
-  const {store, onPlaceChange} = context;
-  const {revisionId} = entry;
+  const {store} = context;
   if (!isCurrentRevision(entry, store)) {
     return;
   }
   try {
-    const result = await saveContent(entry, context.api);
-    store.set(updateRevisionAtom, revisionId, {
-      isPosted: true,
-      isContentSaved: true,
-    });
-    await onPlaceChange(result.place);
-    const refusals = await syncPhotos(entry, result, context);
-    if (refusals === null) {
-      return;
-    }
-    if (refusals.length === 0) {
-      store.set(removeRevisionAtom, revisionId);
-    } else {
-      store.set(updateRevisionAtom, revisionId, {
-        state: {type: 'photosRefused', refusals},
-      });
-    }
+    await (entry.isDiscarded ? sendDeletion : sendReview)(entry, context);
   } catch (error) {
     const failure = parseRequestFailure(error);
-    store.set(updateRevisionAtom, revisionId, {
+    store.set(updateRevisionAtom, entry.revisionId, {
       state: getStateAfterFailure(entry.state, failure),
       // The review was deleted elsewhere; submitting again posts it as new.
       ...(failure.code === 'not_found' && {isPosted: false}),
@@ -62,10 +50,47 @@ export async function sendQueuedReview(
   }
 }
 
+async function sendDeletion(
+  entry: QueuedReview,
+  {api, store, onPlaceChange}: SendContext,
+): Promise<void> {
+  const place = await deleteDiscardedReview(entry, api);
+  store.set(removeRevisionAtom, entry.revisionId);
+  if (place !== null) {
+    await onPlaceChange(place);
+  }
+}
+
+async function sendReview(
+  entry: QueuedReview,
+  context: SendContext,
+): Promise<void> {
+  const {api, store, onPlaceChange} = context;
+  const {revisionId} = entry;
+  const result = await saveContent(entry, api);
+  store.set(updateRevisionAtom, revisionId, {
+    isPosted: true,
+    isContentSaved: true,
+  });
+  store.set(markDraftPostedAtom, entry.reviewId);
+  await onPlaceChange(result.place);
+  const refusals = await syncPhotos(entry, result, context);
+  if (refusals === null) {
+    return;
+  }
+  if (refusals.length === 0) {
+    store.set(removeRevisionAtom, revisionId);
+  } else {
+    store.set(updateRevisionAtom, revisionId, {
+      state: {type: 'photosRefused', refusals},
+    });
+  }
+}
+
 /** False after an edit, a discard or the end of the member's session. */
 function isCurrentRevision(entry: QueuedReview, store: AppStore): boolean {
   return store
-    .get(queuedReviewsAtom)
+    .get(memberEntriesAtom)
     .some(({revisionId}) => revisionId === entry.revisionId);
 }
 
@@ -117,7 +142,9 @@ async function syncPhotos(
       }
       photos = [...photos, result];
     } else {
-      await api.deletePhoto(photo.id);
+      await api.deletePhoto(photo.id, {
+        validateStatus: status => PHOTO_DELETED_STATUSES.includes(status),
+      });
       photos = excludePhotos(photos, [photo]);
     }
     await onPlaceChange({...place, ownReview: {...review, photos}});

@@ -1,5 +1,6 @@
 /** The stored drafts and queue entries of every member of this phone. */
 import {type Getter, atom} from 'jotai';
+import * as v from 'valibot';
 
 import type {LocalPhoto} from '@/adapters/photoPicker/types';
 import {adaptersAtom} from '@/atoms/adapters';
@@ -22,9 +23,15 @@ const storedDraftsAtom = createPersistedAtom<ReviewDraft[]>({
 
 const storedEntriesAtom = createPersistedAtom<QueuedReview[]>({
   key: 'reviewQueue',
-  version: 1,
+  version: 2,
   schema: createListSchema(queuedReviewSchema),
   defaultValue: [],
+  migrations: {
+    1: entries =>
+      v
+        .parse(createListSchema(v.looseObject({})), entries)
+        .map(entry => ({...entry, isDiscarded: false})),
+  },
 });
 
 function listPhotoFiles(get: Getter): LocalPhoto[] {
@@ -55,7 +62,7 @@ function addFileCleanup<Item>(
 
 export const allDraftsAtom = addFileCleanup(storedDraftsAtom);
 
-/** In the order of submission. */
+/** In the order of submission, discarded entries included. */
 export const allEntriesAtom = addFileCleanup(storedEntriesAtom);
 
 /** A member has at most one draft and one entry per place. */

@@ -7,7 +7,7 @@ import {memberIdAtom} from '@/atoms/session';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
-import {resetBackoffAtom, useQueuedReviews} from './queue';
+import {memberEntriesAtom, resetBackoffAtom} from './queue';
 import {findNextEntry, getDueTime} from './queueRules';
 import type {QueuedReview} from './schemas';
 import {sendQueuedReview} from './sendQueuedReview';
@@ -20,7 +20,7 @@ export function useReviewQueueSync(): void {
   const memberId = useAtomValue(memberIdAtom);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const entries = useQueuedReviews();
+  const entries = useAtomValue(memberEntriesAtom);
   const [isSending, setIsSending] = useState(false);
 
   // Runs on launch, foreground, reconnect and sign-in.

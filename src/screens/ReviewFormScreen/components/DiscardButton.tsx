@@ -10,7 +10,7 @@ interface DiscardButtonProps {
   onDiscard: () => void;
 }
 
-/** Drops a queue entry. A posted review stays as it is. */
+/** Discards a queue entry. After an edit, the posted review stays. */
 export function DiscardButton({isEdit, onDiscard}: DiscardButtonProps) {
   const {t} = useTranslation('review');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -25,6 +25,7 @@ export function DiscardButton({isEdit, onDiscard}: DiscardButtonProps) {
       />
       {isConfirming && (
         <DiscardSheet
+          isEdit={isEdit}
           onConfirm={onDiscard}
           onCancel={() => setIsConfirming(false)}
         />

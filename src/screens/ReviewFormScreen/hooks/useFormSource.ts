@@ -10,17 +10,14 @@ import {namedPlaceSchema} from '@/api/storedSchemas';
 import type {AppStore} from '@/atoms/adapters';
 import {memberIdAtom} from '@/atoms/session';
 import {lastPinsAtom} from '@/features/map/lastPins';
+import {queuedReviewsAtom} from '@/features/reviewQueue/queue';
 import {
   type ReviewValues,
   createEmptyValues,
   extractValues,
 } from '@/features/reviewQueue/reviewValues';
 import type {ReviewDraft} from '@/features/reviewQueue/schemas';
-import {
-  allDraftsAtom,
-  allEntriesAtom,
-  hasSameKey,
-} from '@/features/reviewQueue/storage';
+import {allDraftsAtom, hasSameKey} from '@/features/reviewQueue/storage';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
 export interface FormSource {
@@ -50,7 +47,9 @@ function findSource(
 ): FormSource | null {
   const key = {memberId, place: {id: placeId}};
   const draft = store.get(allDraftsAtom).find(item => hasSameKey(item, key));
-  const entry = store.get(allEntriesAtom).find(item => hasSameKey(item, key));
+  const entry = store
+    .get(queuedReviewsAtom)
+    .find(item => hasSameKey(item, key));
   const review = card ? card.ownReview : (listedReview ?? null);
   const savedValues =
     entry?.values ?? (review ? extractValues(review) : createEmptyValues());

@@ -20,6 +20,7 @@ import {useToast} from '@/hooks/useToast';
 import {DeleteButton} from '../components/DeleteButton';
 import {DiscardButton} from '../components/DiscardButton';
 import {SubmitButton} from '../components/SubmitButton';
+import {useCurrentDraft} from '../hooks/useCurrentDraft';
 import {useDraft} from '../hooks/useDraft';
 import {useErrorHighlights} from '../hooks/useErrorHighlights';
 import type {FormSource} from '../hooks/useFormSource';
@@ -40,14 +41,14 @@ interface ReviewEditorProps {
 }
 
 export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
-  const {draft} = source;
   const {t} = useTranslation('review');
   const showToast = useToast();
   const removeDraft = useSetAtom(removeDraftAtom);
   const discardReview = useSetAtom(discardReviewAtom);
-  const entry = useQueuedReview(draft.place.id);
+  const entry = useQueuedReview(source.draft.place.id);
+  const draft = useCurrentDraft(source.draft, entry, place);
   const isEdit =
-    entry && isAwaitingMember(entry) ? entry.isPosted : draft.isPosted;
+    entry && isAwaitingMember(entry) ? entry.isPosted : source.draft.isPosted;
 
   const form = useForm<ReviewValues>({
     defaultValues: draft.values,
@@ -55,7 +56,7 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
     mode: 'onChange',
     shouldFocusError: false,
   });
-  const {isChanged, markSaved} = useDraft(form, source);
+  const {isChanged, markSaved} = useDraft(form, {...source, draft});
   const {isAsking, leave, stay} = useLeaveGuard(isChanged && isSignedIn);
   const {scrollViewRef, scrollToErrors} = useErrorHighlights(form, entry);
   const {submit, followEntry, isSending} = useSubmission(draft, result => {
@@ -111,7 +112,7 @@ export function ReviewEditor({source, place, isSignedIn}: ReviewEditorProps) {
         <SectionBand />
         <VisitSection />
         {entry && !entry.isContentSaved && !isSending && (
-          <DiscardButton isEdit={isPosted} onDiscard={discardAndLeave} />
+          <DiscardButton isEdit={entry.isPosted} onDiscard={discardAndLeave} />
         )}
         {isDeletable && !isSending && (
           <DeleteButton
