@@ -23,6 +23,19 @@ def test_place_without_address_is_near_the_nearest_street_and_borrows_no_number(
     assert (place.address, place.address_kind) == ("Via Roma, Borgoalto", "near")
 
 
+def test_square_mapped_as_a_node_does_not_outrank_a_nearer_street(extract):
+    extract.add_street("Via Roma", north=10)
+    extract.add_node({"place": "square", "name": "Piazza Verdi"}, north=-25)
+
+    assert import_cafe(extract).address == "Via Roma"
+
+
+def test_street_well_away_is_near_when_none_is_nearer(extract):
+    extract.add_street("Via Roma", north=140)
+
+    assert import_cafe(extract).address == "Via Roma"
+
+
 def test_place_far_from_streets_shows_the_town_alone(extract):
     extract.add_town("Borgoalto")
     extract.add_street("Via Roma", north=160)

@@ -1,29 +1,40 @@
 """Replaces a region's towns, streets, house numbers and named objects."""
 
-from collections.abc import Iterable
+from collections.abc import Iterator
 from typing import NamedTuple
 
-from sqlalchemy import delete
-
-from varco.catalog.bulk import copy_rows, execute_sql, format_array
+from varco.catalog.bulk import StatementQueue, format_array
 from varco.catalog.extract import Extract
-from varco.catalog.models import CatalogHouseNumber, CatalogNamedObject, CatalogStreet, CatalogTown
 from varco.catalog.records import Record
 from varco.catalog.streets import Street, StreetRegistry
 from varco.catalog.towns import Town
-from varco.extensions import db
 
 NAMED_ROW_COLUMNS = ("region_id", "name", "alternative_names", "town_name", "lat", "lng")
 
-CREATE_STAGING_TABLES_SQL = """
+CREATE_STAGED_SEGMENTS_SQL = """
 CREATE TEMPORARY TABLE staged_segment (
     street_name text,
     line path,
     envelope box GENERATED ALWAYS AS (box(polygon(pclose(line)))) STORED
-) ON COMMIT DROP;
+) ON COMMIT DROP
+"""
+
+INDEX_STAGED_SEGMENTS_SQL = """
+CREATE INDEX ON staged_segment USING gist (envelope);
+ANALYZE staged_segment (street_name);
+"""
+
+DELETE_REGION_ROWS_SQL = """
+DELETE FROM catalog_town WHERE region_id = :region_id;
+DELETE FROM catalog_street WHERE region_id = :region_id;
+DELETE FROM catalog_house_number WHERE region_id = :region_id;
+DELETE FROM catalog_named_object WHERE region_id = :region_id;
+"""
+
+CREATE_STAGED_HOUSE_NUMBERS_SQL = """
 CREATE TEMPORARY TABLE staged_house_number (
     street_id bigint, number text, lat float, lng float, is_on_named_object boolean
-) ON COMMIT DROP;
+) ON COMMIT DROP
 """
 
 # Shops repeat the address of their building. Equal numbers kilometres apart are different houses,
@@ -44,71 +55,75 @@ class AddressCounts(NamedTuple):
     named_object_count: int
 
 
-def load_addresses(extract: Extract, region_id: int) -> AddressCounts:
-    """Also leaves the streets' geometry in `staged_segment`, for places without an address."""
-    for model in (CatalogTown, CatalogStreet, CatalogHouseNumber, CatalogNamedObject):
-        db.session.execute(
-            delete(model).where(model.region_id == region_id),
-            execution_options={"synchronize_session": False},
+class AddressLoader:
+    """Call `stage_segments`, then `load_rows`. Both enqueue their statements on `queue`."""
+
+    def __init__(self, extract: Extract, region_id: int, queue: StatementQueue) -> None:
+        self._extract = extract
+        self._region_id = region_id
+        self._queue = queue
+        self._registry = StreetRegistry(region_id, extract.town_locator)
+
+    def stage_segments(self) -> None:
+        """Put the streets' geometry in `staged_segment`, for places without an address."""
+        rows = (
+            (self._registry.register_segment(segment).name, f"[{segment.mercator_points}]")
+            for segment in self._extract.iterate_segments()
         )
-    execute_sql(CREATE_STAGING_TABLES_SQL)
-    registry = StreetRegistry(region_id, extract.town_locator)
-    _stage_segments(extract, registry)
-    _stage_house_numbers(extract, registry)
-    return AddressCounts(
-        _copy_towns(extract, region_id),
-        _copy_streets(registry.streets, region_id),
-        execute_sql(INSERT_HOUSE_NUMBERS_SQL, region_id=region_id),
-        _copy_named_objects(extract, region_id),
-    )
+        self._queue.execute_sql(CREATE_STAGED_SEGMENTS_SQL)
+        self._queue.copy_rows("staged_segment", ("street_name", "line"), rows)
+        self._queue.execute_sql(INDEX_STAGED_SEGMENTS_SQL)
 
+    def load_rows(self) -> AddressCounts:
+        """Replace the region's rows, and wait for `queue`."""
+        self._queue.execute_sql(DELETE_REGION_ROWS_SQL, region_id=self._region_id)
+        self._stage_house_numbers()
+        house_numbers = self._queue.execute_sql(INSERT_HOUSE_NUMBERS_SQL, region_id=self._region_id)
+        town_count = self._copy_towns()
+        street_count = self._copy_streets()
+        named_object_count = self._copy_named_objects()
+        self._queue.wait_until_idle()
+        return AddressCounts(town_count, street_count, house_numbers.result(), named_object_count)
 
-def _stage_segments(extract: Extract, registry: StreetRegistry) -> None:
-    rows = (
-        (registry.register_segment(record, length).name, f"[{mercator_points}]")
-        for record, length, mercator_points in extract.iterate_segments()
-    )
-    copy_rows("staged_segment", ("street_name", "line"), rows)
+    def _stage_house_numbers(self) -> None:
+        def iterate_rows() -> Iterator[tuple[object, ...]]:
+            for address in self._extract.iterate_addresses():
+                record = address.record
+                street = self._registry.register_address(record)
+                for number in address.numbers:
+                    yield street.id, number, record.lat, record.lng, address.is_on_named_object
 
+        columns = ("street_id", "number", "lat", "lng", "is_on_named_object")
+        self._queue.execute_sql(CREATE_STAGED_HOUSE_NUMBERS_SQL)
+        self._queue.copy_rows("staged_house_number", columns, iterate_rows())
 
-def _stage_house_numbers(extract: Extract, registry: StreetRegistry) -> None:
-    rows = (
-        (registry.register_address(record).id, number, record.lat, record.lng, is_on_named_object)
-        for record, numbers, is_on_named_object in extract.iterate_addresses()
-        for number in numbers
-    )
-    columns = ("street_id", "number", "lat", "lng", "is_on_named_object")
-    copy_rows("staged_house_number", columns, rows)
+    def _copy_towns(self) -> int:
+        def find_parent(town: Town) -> Town | None:
+            parent = self._extract.town_locator.find_town(town.lat, town.lng)
+            return None if parent is town or town.kind in ("city", "town") else parent
 
+        rows = (
+            (*self._build_named_row(town, find_parent(town)), town.kind, town.population)
+            for town in self._extract.town_locator.towns
+        )
+        columns = (*NAMED_ROW_COLUMNS, "kind", "population")
+        return self._queue.copy_rows("catalog_town", columns, rows)
 
-def _copy_towns(extract: Extract, region_id: int) -> int:
-    def find_parent(town: Town) -> Town | None:
-        parent = extract.town_locator.find_town(town.lat, town.lng)
-        return None if parent is town or town.kind in ("city", "town") else parent
+    def _copy_streets(self) -> int:
+        streets = self._registry.streets
+        rows = ((*self._build_named_row(street, street.town), street.id) for street in streets)
+        return self._queue.copy_rows("catalog_street", (*NAMED_ROW_COLUMNS, "id"), rows)
 
-    rows = (
-        (*_build_named_row(region_id, town, find_parent(town)), town.kind, town.population)
-        for town in extract.town_locator.towns
-    )
-    return copy_rows("catalog_town", (*NAMED_ROW_COLUMNS, "kind", "population"), rows)
+    def _copy_named_objects(self) -> int:
+        find_town = self._extract.town_locator.find_town
+        rows = (
+            self._build_named_row(record, find_town(record.lat, record.lng, record.city_tag))
+            for record in self._extract.iterate_named_objects()
+        )
+        return self._queue.copy_rows("catalog_named_object", NAMED_ROW_COLUMNS, rows)
 
-
-def _copy_streets(streets: Iterable[Street], region_id: int) -> int:
-    rows = ((*_build_named_row(region_id, street, street.town), street.id) for street in streets)
-    return copy_rows("catalog_street", (*NAMED_ROW_COLUMNS, "id"), rows)
-
-
-def _copy_named_objects(extract: Extract, region_id: int) -> int:
-    find_town = extract.town_locator.find_town
-    rows = (
-        _build_named_row(region_id, record, find_town(record.lat, record.lng, record.city_tag))
-        for record in extract.iterate_named_objects()
-    )
-    return copy_rows("catalog_named_object", NAMED_ROW_COLUMNS, rows)
-
-
-def _build_named_row(
-    region_id: int, item: Town | Street | Record, town: Town | None
-) -> tuple[object, ...]:
-    names = format_array(item.alternative_names)
-    return region_id, item.name, names, town and town.name, item.lat, item.lng
+    def _build_named_row(
+        self, item: Town | Street | Record, town: Town | None
+    ) -> tuple[object, ...]:
+        names = format_array(item.alternative_names)
+        return self._region_id, item.name, names, town and town.name, item.lat, item.lng

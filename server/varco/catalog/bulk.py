@@ -3,11 +3,12 @@
 import csv
 import io
 import json
-from collections.abc import Iterable, Iterator, Sequence
+from collections import deque
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
 from functools import partial
 from itertools import islice
-from typing import TypeVar
+from typing import Self, TypeVar
 
 from sqlalchemy import text
 
@@ -16,6 +17,8 @@ from varco.extensions import db
 BATCH_SIZE = 20_000
 # Small, because PostgreSQL is idle during the first batch and Python during the last.
 COPY_BATCH_SIZE = 2000
+# Bounds the memory of the batches that wait behind a long statement.
+MAX_PENDING_COUNT = 100
 
 ItemT = TypeVar("ItemT")
 
@@ -31,35 +34,71 @@ def format_array(values: Sequence[str]) -> str:
     return "{" + json.dumps(values, ensure_ascii=False)[1:-1] + "}" if values else "{}"
 
 
-def copy_rows(
-    table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]
-) -> int:
-    """COPY `rows` in batches and return their count. None and "" are both stored as NULL.
+class StatementQueue:
+    """Runs statements in order on a thread, so Python builds rows while PostgreSQL works.
 
-    A thread sends each batch while the next is built, so iterating `rows` must not use the session.
+    Nothing else may use the session inside the `with` block. Leaving it calls `wait_until_idle`.
     """
-    statement = f"COPY {table_name} ({', '.join(column_names)}) FROM STDIN (FORMAT csv)"
-    cursor = db.session.connection().connection.cursor()
-    row_count = 0
-    pending_copy: Future[None] | None = None
-    with ThreadPoolExecutor(max_workers=1) as executor:
+
+    def __init__(self) -> None:
+        self._connection = db.session.connection()
+        self._executor = ThreadPoolExecutor(max_workers=1)
+        self._pending: deque[Future[int]] = deque()
+
+    def __enter__(self) -> Self:
+        return self
+
+    def __exit__(self, error_type: type[BaseException] | None, *_: object) -> None:
+        try:
+            if error_type is None:
+                self.wait_until_idle()
+        finally:
+            self._executor.shutdown(cancel_futures=True)
+
+    def execute_sql(self, sql: str, **parameters: object) -> Future[int]:
+        """Enqueue one or more statements. The result is the row count of the last."""
+        return self._submit(lambda: self._connection.execute(text(sql), parameters).rowcount)
+
+    def copy_rows(
+        self, table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]
+    ) -> int:
+        """Enqueue a COPY of `rows` and return their count. None and "" are stored as NULL."""
+        statement = f"COPY {table_name} ({', '.join(column_names)}) FROM STDIN (FORMAT csv)"
+        row_count = 0
         for batch in iterate_batches(rows, COPY_BATCH_SIZE):
             buffer = io.StringIO()
             csv.writer(buffer).writerows(batch)
-            # One read for the whole batch, because the thread waits for the GIL before each.
-            copy_batch = partial(cursor.copy_expert, statement, buffer, size=buffer.tell())
-            buffer.seek(0)
-            if pending_copy:
-                pending_copy.result()
-            # A short batch is the last, so a small import starts no thread.
-            if len(batch) < COPY_BATCH_SIZE:
-                copy_batch()
-            else:
-                pending_copy = executor.submit(copy_batch)
+            self._submit(partial(self._copy_csv, statement, buffer.getvalue()))
             row_count += len(batch)
-        if pending_copy:
-            pending_copy.result()
-    return row_count
+        return row_count
+
+    def wait_until_idle(self) -> None:
+        """Wait for every statement, and raise the error of the first that failed."""
+        self._drain(0)
+
+    def _copy_csv(self, statement: str, csv_text: str) -> int:
+        cursor = self._connection.connection.cursor()
+        # One read for the whole batch, because the thread waits for the GIL before each.
+        cursor.copy_expert(statement, io.StringIO(csv_text), size=len(csv_text))
+        return cursor.rowcount
+
+    def _submit(self, run_statement: Callable[[], int]) -> Future[int]:
+        self._drain(MAX_PENDING_COUNT)
+        future = self._executor.submit(run_statement)
+        self._pending.append(future)
+        return future
+
+    def _drain(self, remaining_count: int) -> None:
+        while len(self._pending) > remaining_count:
+            self._pending.popleft().result()
+
+
+def copy_rows(
+    table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]
+) -> int:
+    """COPY `rows`, whose iteration must not use the session, and return their count."""
+    with StatementQueue() as queue:
+        return queue.copy_rows(table_name, column_names, rows)
 
 
 def execute_sql(sql: str, **parameters: object) -> int:

@@ -10,6 +10,7 @@ from typing import Any, NamedTuple
 import orjson
 import osmium
 import shapely
+from msgspec import Struct
 from osmium.filter import (
     EntityFilter,
     GeoInterfaceFilter,
@@ -37,7 +38,7 @@ Points = list[list[float]]
 MemberLines = dict[int, shapely.Geometry | None]
 
 
-class OsmObject(NamedTuple):
+class OsmObject(Struct):
     provider_id: str
     tags: Tags
     lat: float

@@ -1,13 +1,16 @@
 """Builds `staged_place`: a region's places, without duplicates and each with an address."""
 
-from varco.catalog.bulk import copy_rows, execute_sql, format_array
+from concurrent.futures import Future
+
+from varco.catalog.bulk import StatementQueue, format_array
 from varco.catalog.extract import Extract
 from varco.catalog.geometry import EQUATOR_LENGTH_M, MERCATOR_SQL
 from varco.catalog.models import derive_place_id
 from varco.catalog.records import PlaceColumns, PlaceRecord
 
 MAX_DUPLICATE_DISTANCE_M = 50
-MAX_NEAR_STREET_DISTANCE_M = 150
+# Most places are within the first distance of a street, where far fewer segments are measured.
+NEAR_STREET_DISTANCES_M = [30, 150]
 
 PARSED_COLUMNS = (
     "id",
@@ -52,10 +55,9 @@ CREATE TEMPORARY TABLE parsed_place (
 ) ON COMMIT DROP
 """
 
-INDEX_STAGING_TABLES_SQL = """
+INDEX_PARSED_PLACES_SQL = """
 CREATE INDEX ON parsed_place USING gist (position);
-CREATE INDEX ON staged_segment USING gist (envelope);
-ANALYZE parsed_place (id, name), staged_segment (street_name);
+ANALYZE parsed_place (id, name);
 """
 
 # Pairs each area with the nearest node of the same name and category. The node remains, unless only
@@ -88,6 +90,7 @@ SET {INHERIT_VALUES_SQL}
 FROM removed WHERE remaining.id = removed.remaining_id
 """
 
+# The outer LIMIT stops the nested loop at the first distance that has a street.
 CREATE_STAGED_PLACES_SQL = """
 CREATE TEMPORARY TABLE staged_place ON COMMIT DROP AS
 SELECT parsed_place.*,
@@ -95,36 +98,40 @@ SELECT parsed_place.*,
        CASE WHEN street_address IS NOT NULL THEN 'exact'
             WHEN street_name IS NOT NULL THEN 'near' ELSE 'town' END AS address_kind
 FROM (SELECT DISTINCT ON (id) * FROM parsed_place) AS parsed_place LEFT JOIN LATERAL (
-    SELECT street_name, position <-> line AS distance FROM staged_segment
-    WHERE street_address IS NULL AND envelope && box(
-        position + point(:distance_m * scale, :distance_m * scale),
-        position - point(:distance_m * scale, :distance_m * scale))
-    ORDER BY distance, street_name LIMIT 1
-) AS nearest ON distance <= :distance_m * scale
+    SELECT street_name FROM unnest(:distances_m) AS distance_m, LATERAL (
+        SELECT street_name FROM staged_segment
+        WHERE envelope && box(position + point(distance_m * scale, distance_m * scale),
+                              position - point(distance_m * scale, distance_m * scale))
+          AND position <-> line <= distance_m * scale
+        ORDER BY position <-> line, street_name LIMIT 1
+    ) AS candidate
+    WHERE street_address IS NULL
+    LIMIT 1
+) AS nearest ON true
 """
 
 
-def stage_places(extract: Extract) -> int:
-    """Return the number of places. `load_addresses` has run in this transaction."""
+def stage_places(extract: Extract, queue: StatementQueue) -> Future[int]:
+    """Return the number of places. The statements of `staged_segment` are already on `queue`."""
 
     def build_row(place: PlaceRecord) -> tuple[object, ...]:
-        lat, lng, city_tag, name, alternative_names = place.record
-        town = extract.town_locator.find_town(lat, lng, city_tag)
+        record = place.record
+        town = extract.town_locator.find_town(record.lat, record.lng, record.city_tag)
         return (
             derive_place_id(place.provider_id),
             place.provider_id,
-            name,
-            format_array(alternative_names),
-            lat,
-            lng,
+            record.name,
+            format_array(record.alternative_names),
+            record.lat,
+            record.lng,
             town and town.name,
             place.street_address,
             place.mercator_points and f"({place.mercator_points})",
             *place.columns,
         )
 
-    execute_sql(CREATE_PARSED_PLACES_SQL)
-    copy_rows("parsed_place", PARSED_COLUMNS, map(build_row, extract.iterate_places()))
-    execute_sql(INDEX_STAGING_TABLES_SQL)
-    execute_sql(REMOVE_DUPLICATES_SQL, distance_m=MAX_DUPLICATE_DISTANCE_M)
-    return execute_sql(CREATE_STAGED_PLACES_SQL, distance_m=MAX_NEAR_STREET_DISTANCE_M)
+    queue.execute_sql(CREATE_PARSED_PLACES_SQL)
+    queue.copy_rows("parsed_place", PARSED_COLUMNS, map(build_row, extract.iterate_places()))
+    queue.execute_sql(INDEX_PARSED_PLACES_SQL)
+    queue.execute_sql(REMOVE_DUPLICATES_SQL, distance_m=MAX_DUPLICATE_DISTANCE_M)
+    return queue.execute_sql(CREATE_STAGED_PLACES_SQL, distances_m=NEAR_STREET_DISTANCES_M)

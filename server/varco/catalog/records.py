@@ -1,20 +1,20 @@
 """Turns OpenStreetMap objects into catalog records, which wait on disk until towns are known."""
 
 import math
-import pickle
 from collections import Counter
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from datetime import date
 from pathlib import Path
-from typing import Generic, NamedTuple, TypeVar
+from typing import NamedTuple
 
 import shapely
+from msgspec import Struct
 
 from varco.catalog import tags as tag_values
-from varco.catalog.bulk import BATCH_SIZE
 from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Subcategory, classify_tags
 from varco.catalog.geometry import format_mercator_points
 from varco.catalog.osm_reader import OsmObject, Tags, is_municipality
+from varco.catalog.spool import Spool
 from varco.catalog.tags import get_first_value, get_keyword, get_text
 from varco.catalog.towns import TOWN_KINDS, Cell, Town, get_cell
 
@@ -29,8 +29,6 @@ NAMED_OBJECT_KEYS = {
     *("office", "place", "tourism"),
 }
 EXCLUDED_OBJECT_KEYS = {"highway", "information", "public_transport", "railway", "waterway"}
-
-RecordT = TypeVar("RecordT")
 
 
 class PlaceColumns(NamedTuple):
@@ -49,7 +47,7 @@ class PlaceColumns(NamedTuple):
     osm_date: date | None
 
 
-class Record(NamedTuple):
+class Record(Struct, array_like=True):
     """A place, street segment, address or named object. An address is named by its street."""
 
     lat: float
@@ -59,20 +57,20 @@ class Record(NamedTuple):
     alternative_names: list[str]
 
 
-class AddressRecord(NamedTuple):
+class AddressRecord(Struct, array_like=True):
     record: Record
     numbers: list[str]
     is_on_named_object: bool
 
 
-class SegmentRecord(NamedTuple):
+class SegmentRecord(Struct, array_like=True):
     record: Record
     # From end to end, in degrees.
     length: float
     mercator_points: str
 
 
-class PlaceRecord(NamedTuple):
+class PlaceRecord(Struct, array_like=True):
     record: Record
     provider_id: str
     street_address: str | None
@@ -87,33 +85,6 @@ class TownRecord(NamedTuple):
     boundary: shapely.Geometry | None
 
 
-class Spool(Generic[RecordT]):
-    """An append-only sequence that keeps at most one batch in memory."""
-
-    def __init__(self, path: Path) -> None:
-        self._path = path
-        self._batch: list[RecordT] = []
-        self._stored_batch_count = 0
-        path.touch()
-
-    def __len__(self) -> int:
-        return self._stored_batch_count * BATCH_SIZE + len(self._batch)
-
-    def append(self, record: RecordT) -> None:
-        self._batch.append(record)
-        if len(self._batch) == BATCH_SIZE:
-            with self._path.open("ab") as file:
-                pickle.dump(self._batch, file)
-            self._batch = []
-            self._stored_batch_count += 1
-
-    def __iter__(self) -> Iterator[RecordT]:
-        with self._path.open("rb") as file:
-            for _ in range(self._stored_batch_count):
-                yield from pickle.load(file)
-        yield from self._batch
-
-
 class RecordSet:
     """The records of `objects`. It is picklable, and its spools stay in the new `directory`."""
 
@@ -121,10 +92,10 @@ class RecordSet:
         directory.mkdir()
         self.towns: list[TownRecord] = []
         self.city_tag_counts: Counter[tuple[str, Cell]] = Counter()
-        self.places = Spool[PlaceRecord](directory / "places")
-        self.segments = Spool[SegmentRecord](directory / "segments")
-        self.addresses = Spool[AddressRecord](directory / "addresses")
-        self.named_objects = Spool[Record](directory / "named_objects")
+        self.places = Spool(PlaceRecord, directory / "places")
+        self.segments = Spool(SegmentRecord, directory / "segments")
+        self.addresses = Spool(AddressRecord, directory / "addresses")
+        self.named_objects = Spool(Record, directory / "named_objects")
         for osm_object in objects:
             self._add_object(osm_object)
 
@@ -175,6 +146,8 @@ class RecordSet:
                 self.towns.append(TownRecord(town, osm_object.area))
         elif tags.get("place") == "square" or (outline and tags.get("highway") in STREET_TYPES):
             points = outline or [[record.lng, record.lat]]
+            # PostgreSQL puts a path of one point at distance 0 from everything.
+            points = points * 2 if len(points) == 1 else points
             length = math.dist(points[0], points[-1])
             self.segments.append(SegmentRecord(record, length, format_mercator_points(points)))
         elif not is_place and _is_named_object(tags):

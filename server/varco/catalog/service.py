@@ -8,8 +8,8 @@ from typing import NamedTuple
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from varco.catalog.address_loader import AddressCounts, load_addresses
-from varco.catalog.bulk import execute_sql
+from varco.catalog.address_loader import AddressCounts, AddressLoader
+from varco.catalog.bulk import StatementQueue, execute_sql
 from varco.catalog.errors import CatalogImportError
 from varco.catalog.extract import Extract, defer_garbage_collection, read_extract
 from varco.catalog.models import CatalogRegion
@@ -100,19 +100,24 @@ def _check_database() -> None:
 def _load_region(
     extract: Extract, region_name: str, start_step: Callable[[str], None]
 ) -> ImportCounts:
-    start_step("Loading towns, streets and house numbers")
+    start_step("Preparing streets")
     execute_sql(BEGIN_IMPORT_SQL)
     region_id = _upsert_region(region_name)
-    address_counts = load_addresses(extract, region_id)
+    # In this order, PostgreSQL works on each step's statements during the next step's Python.
+    with StatementQueue() as queue:
+        address_loader = AddressLoader(extract, region_id, queue)
+        address_loader.stage_segments()
+        start_step("Preparing places")
+        place_count = stage_places(extract, queue)
+        start_step("Loading towns, streets and house numbers")
+        address_counts = address_loader.load_rows()
     start_step("Indexing addresses")
     index_region_addresses(region_id)
-    start_step("Preparing places")
-    place_count = stage_places(extract)
     # Last, because it locks the places that change, and their review writes wait for the commit.
     start_step("Merging and indexing places")
     changes = merge_places(region_id)
     execute_sql(ANALYZE_SQL)
-    return ImportCounts(region_name, place_count, address_counts, changes)
+    return ImportCounts(region_name, place_count.result(), address_counts, changes)
 
 
 def _upsert_region(name: str) -> int:

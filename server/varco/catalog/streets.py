@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from varco.catalog.records import Record
+from varco.catalog.records import Record, SegmentRecord
 from varco.catalog.tags import build_name_key, split_name_keys
 from varco.catalog.towns import Town, TownLocator
 
@@ -32,7 +32,8 @@ class StreetRegistry:
         self._street_by_key: dict[tuple[Town | None, str], Street] = {}
         self._street_by_alias: dict[tuple[Town | None, str], Street] = {}
 
-    def register_segment(self, record: Record, length: float) -> Street:
+    def register_segment(self, segment: SegmentRecord) -> Street:
+        record, length = segment.record, segment.length
         street = self._register_street(record, is_segment=True)
         if length > street.longest_segment_length:
             street.lat, street.lng, street.longest_segment_length = record.lat, record.lng, length

@@ -90,8 +90,8 @@ class TownLocator:
         cell = get_cell(lat, lng)
         if city_tag and (town := self._town_by_city_tag.get((city_tag, cell))):
             return town
-        for town, boundary in self._list_boundaries(cell):
-            if shapely.intersects_xy(boundary, lng, lat):
+        for town, boundary, is_cell_covered in self._list_boundaries(cell):
+            if is_cell_covered or shapely.intersects_xy(boundary, lng, lat):
                 return town
         return self._estimate_town(cell)
 
@@ -117,11 +117,16 @@ class TownLocator:
             self._register_town(town)
         return town
 
-    def _list_boundaries_of_cell(self, cell: Cell) -> list[tuple[Town, shapely.Geometry]]:
+    def _list_boundaries_of_cell(self, cell: Cell) -> list[tuple[Town, shapely.Geometry, bool]]:
+        """Return each boundary that touches `cell`, and whether it covers the whole cell."""
         lat, lng = _get_cell_centre(cell)
         area = _build_square(lat, lng, CELL_SIZE_DEGREES / 2)
         candidates = (self._boundaries[index] for index in sorted(self._boundary_tree.query(area)))
-        return [(town, boundary) for town, boundary in candidates if boundary.intersects(area)]
+        return [
+            (town, boundary, boundary.contains_properly(area))
+            for town, boundary in candidates
+            if boundary.intersects(area)
+        ]
 
     def _estimate_town_of_cell(self, cell: Cell) -> Town | None:
         counts: Counter[Town] = Counter(self._address_counts.get(cell))
