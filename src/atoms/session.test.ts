@@ -11,6 +11,7 @@ import {
   startSessionAtom,
   tokenAtom,
 } from './session';
+import {signedOutSessionsAtom} from './signedOutSessions';
 
 const user = buildUser();
 
@@ -49,6 +50,41 @@ describe('restoreSessionAtom', () => {
 
     expect(store.get(tokenAtom)).toBeNull();
   });
+
+  it('queues a token that the isRevocationPending format left behind', async () => {
+    const adapters = createTestAdapters();
+    const {keyValueStorage, tokenStorage} = adapters;
+    keyValueStorage.setItem('member', '{"version":1,"value":null}');
+    keyValueStorage.setItem(
+      'isRevocationPending',
+      '{"version":1,"value":true}',
+    );
+    await tokenStorage.setToken('previous-token');
+    const store = createAppStore(adapters);
+
+    await store.set(restoreSessionAtom);
+
+    expect(store.get(signedOutSessionsAtom)).toEqual([
+      {token: 'previous-token', memberId: null},
+    ]);
+  });
+
+  it.each([
+    ['corrupt', async () => '{"version":1,"val'],
+    ['unreadable', () => Promise.reject(new Error('locked'))],
+  ])(
+    'restores the member when the signed-out sessions are %s',
+    async (_, getSessions) => {
+      const adapters = createTestAdapters();
+      await createSignedInStore(adapters);
+      adapters.tokenStorage.getSignedOutSessions = getSessions;
+      const store = createAppStore(adapters);
+
+      await store.set(restoreSessionAtom);
+
+      expect(store.get(memberIdAtom)).toBe(user.id);
+    },
+  );
 
   it('completes when the keychain is unreadable', async () => {
     const adapters = createTestAdapters();

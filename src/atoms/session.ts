@@ -5,6 +5,10 @@ import {Role, type User} from '@/api/generated/model';
 
 import {adaptersAtom} from './adapters';
 import {createPersistedAtom} from './persistedAtom';
+import {
+  addSignedOutSessionAtom,
+  loadSignedOutSessionsAtom,
+} from './signedOutSessions';
 
 export type Member = Pick<User, 'id' | 'email' | 'displayName' | 'role'>;
 
@@ -21,14 +25,6 @@ const storedMemberAtom = createPersistedAtom<Member | null>({
     }),
   ),
   defaultValue: null,
-});
-
-/** True from a sign-out until the server has revoked the token, which stays in the keychain meanwhile. */
-export const isRevocationPendingAtom = createPersistedAtom({
-  key: 'isRevocationPending',
-  version: 1,
-  schema: v.boolean(),
-  defaultValue: false,
 });
 
 const sessionTokenAtom = atom<string | null>(null);
@@ -50,11 +46,15 @@ export const isSignInRequiredAtom = atom(false);
 export const restoreSessionAtom = atom(null, async (get, set) => {
   const {tokenStorage} = get(adaptersAtom);
   try {
+    const [token] = await Promise.all([
+      tokenStorage.getToken(),
+      set(loadSignedOutSessionsAtom),
+    ]);
     if (get(storedMemberAtom) !== null) {
-      set(sessionTokenAtom, await tokenStorage.getToken());
-    } else if (!get(isRevocationPendingAtom)) {
-      // The iOS keychain survives a reinstall; the stored member does not.
-      await tokenStorage.clearToken();
+      set(sessionTokenAtom, token);
+    } else if (token !== null) {
+      // A sign-out was interrupted, or the iOS keychain survived a reinstall.
+      await set(addSignedOutSessionAtom, {token, memberId: null});
     }
   } catch {
     // An unreadable keychain starts the app signed out.
@@ -66,7 +66,6 @@ export const restoreSessionAtom = atom(null, async (get, set) => {
 export const startSessionAtom = atom(
   null,
   async (get, set, {token, user}: {token: string; user: Member}) => {
-    set(isRevocationPendingAtom, false);
     await get(adaptersAtom).tokenStorage.setToken(token);
     set(storedMemberAtom, user);
     set(sessionTokenAtom, token);
@@ -81,10 +80,14 @@ export const updateMemberAtom = atom(null, (get, set, user: Member) => {
 });
 
 /** Ends a session whose token the server still accepts. `useTokenRevocation` revokes it. */
-export const signOutAtom = atom(null, (_, set) => {
+export const signOutAtom = atom(null, async (get, set) => {
+  const token = get(tokenAtom);
+  const memberId = get(memberIdAtom);
   set(sessionTokenAtom, null);
   set(storedMemberAtom, null);
-  set(isRevocationPendingAtom, true);
+  if (token !== null) {
+    await set(addSignedOutSessionAtom, {token, memberId});
+  }
 });
 
 /** Ends a session whose token the server no longer accepts. */

@@ -29,7 +29,7 @@ export function createListSchema<Item>(
 
 const envelopeSchema = v.object({version: v.number(), value: v.unknown()});
 
-function decodeValue<Value>(
+function parseValue<Value>(
   text: string,
   {key, version, schema, migrations = {}}: StoredValue<Value>,
 ): Value {
@@ -46,25 +46,38 @@ function decodeValue<Value>(
 }
 
 /** Returns `defaultValue` for missing or corrupt data, so that the app always starts. */
-export function readStoredValue<Value>(
-  storage: KeyValueStorage,
+export function decodeStoredValue<Value>(
   storedValue: StoredValue<Value>,
+  text: string | null,
 ): Value {
-  const text = storage.getItem(storedValue.key);
   if (text === null) {
     return storedValue.defaultValue;
   }
   try {
-    return decodeValue(text, storedValue);
+    return parseValue(text, storedValue);
   } catch {
     return storedValue.defaultValue;
   }
 }
 
+export function encodeStoredValue<Value>(
+  {version}: StoredValue<Value>,
+  value: Value,
+): string {
+  return JSON.stringify({version, value});
+}
+
+export function readStoredValue<Value>(
+  storage: KeyValueStorage,
+  storedValue: StoredValue<Value>,
+): Value {
+  return decodeStoredValue(storedValue, storage.getItem(storedValue.key));
+}
+
 export function writeStoredValue<Value>(
   storage: KeyValueStorage,
-  {key, version}: StoredValue<Value>,
+  storedValue: StoredValue<Value>,
   value: Value,
 ): void {
-  storage.setItem(key, JSON.stringify({version, value}));
+  storage.setItem(storedValue.key, encodeStoredValue(storedValue, value));
 }

@@ -40,6 +40,7 @@ export function createMemoryStorage(): KeyValueStorage {
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
+  let signedOutSessions: string | null = null;
   return {
     getToken: async () => storedToken,
     setToken: async token => {
@@ -47,6 +48,10 @@ function createMemoryTokenStorage(): TokenStorage {
     },
     clearToken: async () => {
       storedToken = null;
+    },
+    getSignedOutSessions: async () => signedOutSessions,
+    setSignedOutSessions: async text => {
+      signedOutSessions = text;
     },
   };
 }

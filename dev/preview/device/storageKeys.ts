@@ -2,6 +2,7 @@
 export const STORAGE_KEYS = {
   settings: 'device:settings',
   token: 'device:token',
+  signedOutSessions: 'device:signedOutSessions',
   pushToken: 'device:pushToken',
   appPrefix: 'app:',
 };

@@ -19,4 +19,8 @@ export const fakeTokenStorage: TokenStorage = {
     showBanner(null);
   },
   clearToken: async () => localStorage.removeItem(STORAGE_KEYS.token),
+  getSignedOutSessions: async () =>
+    localStorage.getItem(STORAGE_KEYS.signedOutSessions),
+  setSignedOutSessions: async text =>
+    localStorage.setItem(STORAGE_KEYS.signedOutSessions, text),
 };

@@ -29,6 +29,14 @@ it('returns null after the token is cleared', async () => {
   expect(await nativeTokenStorage.getToken()).toBeNull();
 });
 
+it('keeps the signed-out sessions when the token is cleared', async () => {
+  await nativeTokenStorage.setSignedOutSessions('sessions');
+
+  await nativeTokenStorage.clearToken();
+
+  expect(await nativeTokenStorage.getSignedOutSessions()).toBe('sessions');
+});
+
 it('keeps the token out of backups', async () => {
   await nativeTokenStorage.setToken('token');
 

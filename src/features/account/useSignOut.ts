@@ -1,15 +1,18 @@
 import {useSetAtom} from 'jotai';
 
 import {signOutAtom} from '@/atoms/session';
+import {discardMemberReviewsAtom} from '@/features/reviewQueue/queue';
 
-import {clearMemberDataAtom} from './memberData';
+import {clearMemberActivityAtom} from './memberData';
 
 /** Returns `signOut`, which needs no connection. */
 export function useSignOut(): () => void {
-  const clearMemberData = useSetAtom(clearMemberDataAtom);
+  const discardMemberReviews = useSetAtom(discardMemberReviewsAtom);
+  const clearMemberActivity = useSetAtom(clearMemberActivityAtom);
   const signOut = useSetAtom(signOutAtom);
   return () => {
-    clearMemberData();
-    signOut();
+    discardMemberReviews();
+    clearMemberActivity();
+    void signOut();
   };
 }

@@ -3,40 +3,68 @@ import {atom, useAtomValue, useSetAtom} from 'jotai';
 import {useEffect} from 'react';
 
 import {createApi} from '@/api/client';
+import {parseRequestFailure} from '@/api/errors';
 import {adaptersAtom} from '@/atoms/adapters';
-import {isRevocationPendingAtom} from '@/atoms/session';
+import {memberIdAtom} from '@/atoms/session';
+import {
+  type SignedOutSession,
+  removeSignedOutSessionAtom,
+  signedOutSessionsAtom,
+} from '@/atoms/signedOutSessions';
+import {deleteDiscardedReview} from '@/features/reviewQueue/deleteDiscardedReview';
+import {removeRevisionAtom} from '@/features/reviewQueue/queue';
+import {allEntriesAtom} from '@/features/reviewQueue/storage';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
-/** A 401 means that the token is already invalid. */
-const REVOKED_STATUSES = [204, 401];
+const RETRY_INTERVAL_MS = 60_000;
 
-/** A sign-in during either await resets the flag, and the keychain then holds the new token. */
-const revokeStoredTokenAtom = atom(null, async (get, set) => {
-  const {config, tokenStorage} = get(adaptersAtom);
-  const token = await tokenStorage.getToken();
-  if (!get(isRevocationPendingAtom)) {
-    return;
-  }
-  await createApi(config.apiUrl, token).revokeToken({
-    validateStatus: status => REVOKED_STATUSES.includes(status),
-  });
-  if (get(isRevocationPendingAtom)) {
-    set(isRevocationPendingAtom, false);
-    await tokenStorage.clearToken();
-  }
-});
+/** Deletes the member's discarded reviews first, since that needs the token. */
+const revokeSessionAtom = atom(
+  null,
+  async (get, set, session: SignedOutSession) => {
+    const api = createApi(get(adaptersAtom).config.apiUrl, session.token);
+    // Once the member signs in again, the review queue sends their deletions.
+    const findDiscardedEntry = () =>
+      get(allEntriesAtom).find(
+        ({isDiscarded, memberId}) =>
+          isDiscarded &&
+          memberId === session.memberId &&
+          memberId !== get(memberIdAtom),
+      );
+    try {
+      let entry = findDiscardedEntry();
+      while (entry) {
+        await deleteDiscardedReview(entry, api);
+        set(removeRevisionAtom, entry.revisionId);
+        entry = findDiscardedEntry();
+      }
+      await api.revokeToken();
+    } catch (error) {
+      // A 401 means that the token is already invalid.
+      if (parseRequestFailure(error).status !== 401) {
+        throw error;
+      }
+    }
+    await set(removeSignedOutSessionAtom, session);
+  },
+);
 
-/** Revokes the token after a sign-out. A failure is retried on launch, foreground and reconnection. */
+/** Revokes signed-out tokens, oldest first. A failure is retried every minute, and on launch, foreground and reconnection. */
 export function useTokenRevocation(): void {
-  const isRevocationPending = useAtomValue(isRevocationPendingAtom);
+  const [session] = useAtomValue(signedOutSessionsAtom);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const revokeStoredToken = useSetAtom(revokeStoredTokenAtom);
-  const {mutate} = useMutation({mutationFn: () => revokeStoredToken()});
+  const revokeSession = useSetAtom(revokeSessionAtom);
+  const {mutate} = useMutation<void, Error, SignedOutSession>({
+    mutationFn: revokeSession,
+  });
   useEffect(() => {
-    if (isRevocationPending && isOnline && isForeground) {
-      mutate();
+    if (session === undefined || !isOnline || !isForeground) {
+      return;
     }
-  }, [isRevocationPending, isOnline, isForeground, mutate]);
+    mutate(session);
+    const timer = setInterval(() => mutate(session), RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [session, isOnline, isForeground, mutate]);
 }

@@ -133,7 +133,16 @@ export const removeReviewAtom = atom(null, (_, set, key: ReviewKey) => {
   set(removeDraftAtom, key);
 });
 
-/** For sign-out: removes the entries, drafts and photo files of `memberId`. */
+/** For sign-out: discards the signed-in member's entries and drafts. */
+export const discardMemberReviewsAtom = atom(null, (get, set) => {
+  const memberId = get(memberIdAtom);
+  get(queuedReviewsAtom).forEach(entry => set(discardEntryAtom, entry));
+  set(allDraftsAtom, drafts =>
+    drafts.filter(draft => draft.memberId !== memberId),
+  );
+});
+
+/** For account deletion: removes the entries, drafts and photo files of `memberId`. */
 export const clearReviewQueueAtom = atom(null, (_, set, memberId: string) => {
   const isOtherMember = (item: ReviewKey) => item.memberId !== memberId;
   set(allEntriesAtom, entries => entries.filter(isOtherMember));

@@ -16,7 +16,11 @@ import {
 } from '@/testing/reviewQueue';
 import {startReviewServer} from '@/testing/reviewServer';
 
-import {clearReviewQueueAtom, queuedReviewsAtom} from './queue';
+import {
+  clearReviewQueueAtom,
+  discardMemberReviewsAtom,
+  queuedReviewsAtom,
+} from './queue';
 import {allEntriesAtom} from './storage';
 
 const OTHER_MEMBER = buildUser({id: 'other-member'});
@@ -191,6 +195,14 @@ describe('accounts', () => {
   });
 
   it('keeps an entry when another account signs out', async () => {
+    const store = await switchAccountAfterExpiry();
+
+    await act(() => store.set(discardMemberReviewsAtom));
+
+    expect(store.get(allEntriesAtom)).toMatchObject([{isDiscarded: false}]);
+  });
+
+  it('keeps an entry when another account is deleted', async () => {
     const store = await switchAccountAfterExpiry();
 
     await act(() => store.set(clearReviewQueueAtom, OTHER_MEMBER.id));

@@ -48,12 +48,6 @@ describe('menu', () => {
 });
 
 describe('sign-out', () => {
-  async function expectTokenDeleted(adapters) {
-    await waitFor(async () =>
-      expect(await adapters.tokenStorage.getToken()).toBeNull(),
-    );
-  }
-
   it('revokes the token', async () => {
     mockServer.onDelete('/auth/token').reply(204);
     await renderScreen('Profile', {member});
@@ -66,13 +60,12 @@ describe('sign-out', () => {
     );
   });
 
-  it.each([204, 401])('deletes the stored token after a %i', async status => {
-    mockServer.onDelete('/auth/token').reply(status);
+  it('deletes the stored token', async () => {
     const {adapters} = await renderScreen('Profile', {member});
 
     await signOut();
 
-    await expectTokenDeleted(adapters);
+    expect(await adapters.tokenStorage.getToken()).toBeNull();
   });
 
   it('revokes the token at the next launch when the server was unreachable', async () => {
@@ -84,8 +77,7 @@ describe('sign-out', () => {
 
     await renderScreen('Profile', {adapters});
 
-    await expectTokenDeleted(adapters);
-    expect(mockServer.history.delete).toHaveLength(2);
+    await waitFor(() => expect(mockServer.history.delete).toHaveLength(2));
   });
 
   it('closes the socket', async () => {
@@ -110,11 +102,12 @@ describe('sign-out', () => {
 });
 
 describe('sign-out with a queued review', () => {
-  async function openSignOutSheet() {
+  async function openSignOutSheet(draft = buildDraft()) {
+    mockServer.onPut(/^\/reviews/).networkError();
     mockServer.onPost('/reviews').networkError();
     const context = await renderScreen('Profile', {
       member,
-      initializeStore: store => store.set(enqueueReviewAtom, buildDraft()),
+      initializeStore: store => store.set(enqueueReviewAtom, draft),
     });
     await pressButton('Sign out');
     return context;
@@ -123,7 +116,15 @@ describe('sign-out with a queued review', () => {
   it('warns that the review will be lost', async () => {
     await openSignOutSheet();
 
-    expect(screen.getByText(/^1 review hasn’t been sent/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^1 review .* will be lost.* deleted there/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that the review of a queued edit stays online', async () => {
+    await openSignOutSheet(buildDraft({}, {isPosted: true}));
+
+    expect(screen.getByText(/^1 posted review stays online/)).toBeOnTheScreen();
   });
 
   it('keeps the review on Cancel', async () => {
@@ -139,7 +140,7 @@ describe('sign-out with a queued review', () => {
 
     await pressButton('Discard and sign out');
 
-    expect(store.get(allEntriesAtom)).toEqual([]);
+    await waitFor(() => expect(store.get(allEntriesAtom)).toEqual([]));
   });
 });
 

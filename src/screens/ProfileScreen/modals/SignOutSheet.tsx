@@ -8,17 +8,23 @@ export function SignOutSheet({onCancel}: {onCancel: () => void}) {
   const {t} = useTranslation('profile');
   const signOut = useSignOut();
   // An entry with refused photos is only a notice: its review is posted.
-  const count = useQueuedReviews().filter(
+  const entries = useQueuedReviews().filter(
     ({state}) => state.type !== 'photosRefused',
-  ).length;
-  const hasQueuedReviews = count > 0;
+  );
+  const editCount = entries.filter(({isPosted}) => isPosted).length;
+  const newReviewCount = entries.length - editCount;
+  const hasQueuedReviews = entries.length > 0;
+  const warning = [
+    newReviewCount > 0 && t('signOut.queued', {count: newReviewCount}),
+    editCount > 0 && t('signOut.queuedEdits', {count: editCount}),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <ConfirmationSheet
       isDestructive={hasQueuedReviews}
       title={t('signOut.title')}
-      message={
-        hasQueuedReviews ? t('signOut.queued', {count}) : t('signOut.message')
-      }
+      message={hasQueuedReviews ? warning : t('signOut.message')}
       confirmTitle={t(hasQueuedReviews ? 'signOut.discard' : 'signOut.action')}
       onConfirm={signOut}
       onCancel={onCancel}
