@@ -1,10 +1,6 @@
 import {buildPlace} from '@/testing/factories';
 
-import {
-  MAX_MARKER_COUNT,
-  mergeOverlappingClusters,
-  reserveMarker,
-} from './clusters';
+import {limitMarkers, mergeOverlappingClusters} from './clusters';
 import {buildPointBounds} from './projection';
 
 /** 0.0004 degrees of longitude are 37 dp at zoom 17 and 75 dp at zoom 18. */
@@ -52,7 +48,7 @@ it('leaves the cached response unchanged', () => {
   ]);
 });
 
-describe('reserveMarker', () => {
+describe('limitMarkers', () => {
   function buildPinRow(placeCount) {
     const places = Array.from({length: placeCount}, (_, index) =>
       buildPlace({lat: 45, lng: index}),
@@ -60,18 +56,18 @@ describe('reserveMarker', () => {
     return {places, clusters: []};
   }
 
-  it('merges the last pin of a full map with its nearest neighbour', () => {
-    const pins = buildPinRow(MAX_MARKER_COUNT);
+  it('merges the pins beyond the limit into their nearest neighbour', () => {
+    const pins = buildPinRow(5);
 
-    expect(reserveMarker(pins)).toMatchObject({
-      places: pins.places.slice(0, -2),
-      clusters: [{placeCount: 2, bounds: {west: 98, east: 99}}],
+    expect(limitMarkers(pins, 3)).toMatchObject({
+      places: pins.places.slice(0, 2),
+      clusters: [{placeCount: 3, bounds: {west: 2, east: 4}}],
     });
   });
 
-  it('leaves a map below the limit unchanged', () => {
-    const pins = buildPinRow(MAX_MARKER_COUNT - 1);
+  it('leaves a map at the limit unchanged', () => {
+    const pins = buildPinRow(3);
 
-    expect(reserveMarker(pins)).toBe(pins);
+    expect(limitMarkers(pins, 3)).toBe(pins);
   });
 });

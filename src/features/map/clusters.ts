@@ -5,7 +5,7 @@ import {type Coordinate, computeDistanceMeters} from '@/utils/geometry';
 
 import {buildPointBounds, encloseBounds, measureDiagonal} from './projection';
 
-/** Also the most that one response holds. */
+/** The most markers that the map mounts, the selected place's included. */
 export const MAX_MARKER_COUNT = 100;
 
 type Marker = PlaceSummary | Cluster;
@@ -63,25 +63,32 @@ export function mergeOverlappingClusters(
   return {...pins, places, clusters};
 }
 
-/** Frees one marker when `pins` is at the limit, by merging its last into the nearest other. */
-export function reserveMarker(pins: ViewportPlaces): ViewportPlaces {
-  const markers: Marker[] = [...pins.clusters, ...pins.places];
-  const source = markers[MAX_MARKER_COUNT - 1];
-  if (source === undefined) {
+function findNearestMarker(markers: Marker[], origin: Coordinate): Marker {
+  return markers.reduce((nearest, marker) =>
+    computeDistanceMeters(origin, marker) <
+    computeDistanceMeters(origin, nearest)
+      ? marker
+      : nearest,
+  );
+}
+
+/** Keeps the first `maxCount` markers, and merges each further one into the nearest of those. */
+export function limitMarkers(
+  pins: ViewportPlaces,
+  maxCount: number,
+): ViewportPlaces {
+  const allMarkers: Marker[] = [...pins.clusters, ...pins.places];
+  if (allMarkers.length <= maxCount) {
     return pins;
   }
-  const target = markers
-    .filter(marker => marker !== source)
-    .reduce((nearest, marker) =>
-      computeDistanceMeters(source, marker) <
-      computeDistanceMeters(source, nearest)
-        ? marker
-        : nearest,
-    );
-  const isKept = (marker: Marker) => marker !== source && marker !== target;
+  const markers = allMarkers.slice(0, maxCount);
+  for (const source of allMarkers.slice(maxCount)) {
+    const target = findNearestMarker(markers, source);
+    markers[markers.indexOf(target)] = mergeMarkers(target, source);
+  }
   return {
     ...pins,
-    places: pins.places.filter(isKept),
-    clusters: [...pins.clusters.filter(isKept), mergeMarkers(target, source)],
+    places: pins.places.filter(place => markers.includes(place)),
+    clusters: markers.filter(marker => 'bounds' in marker),
   };
 }

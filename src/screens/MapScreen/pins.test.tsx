@@ -1,13 +1,20 @@
 import {screen} from '@testing-library/react-native';
 
-import {MAX_MARKER_COUNT} from '@/features/map/clusters';
+import {NO_FILTERS} from '@/features/map/filters';
+import {lastPinsAtom} from '@/features/map/lastPins';
+import {buildPointBounds} from '@/features/map/projection';
 import {cacheCardAtom} from '@/features/storedPlaces/cardCache';
 import {
   INITIAL_NEEDS,
   needsProfileAtom,
 } from '@/features/suitability/needsProfile';
 import {pressButton} from '@/testing/actions';
-import {buildPlaces, renderLoadedMap, servePlaces} from '@/testing/map';
+import {
+  buildPins,
+  buildPlaces,
+  renderLoadedMap,
+  servePlaces,
+} from '@/testing/map';
 import {
   PIN_SCENARIOS,
   UNCHANGED_PIN_COUNT,
@@ -80,18 +87,83 @@ it('prefers a pin’s answers to an older stored card that cannot be refreshed',
   expect(screen.getByText('Doesn’t fit your needs')).toBeOnTheScreen();
 });
 
-it('mounts at most 100 markers when the selected place is not among the pins', async () => {
-  const [selectedPlace, ...places] = buildPlaces(
-    Array(MAX_MARKER_COUNT + 1).fill({}),
-  );
-  servePlaces(places);
-  mockServer.onGet(`/places/${selectedPlace.id}`).reply(200, selectedPlace);
+describe('mounts at most 100 markers', () => {
+  function expectFullMap() {
+    expect(screen.getByTestId('map').children).toHaveLength(100);
+  }
 
-  await renderLoadedMap({
-    params: {target: {type: 'place', placeId: selectedPlace.id}},
+  /** No two of them overlap at street zoom. */
+  function buildClusters(clusterCount) {
+    return Array.from({length: clusterCount}, (_, index) => {
+      const coordinate = {lat: 44, lng: index / 10};
+      return {
+        ...coordinate,
+        placeCount: 2,
+        bounds: buildPointBounds(coordinate),
+      };
+    });
+  }
+
+  function storePins(store, places) {
+    store.set(lastPinsAtom, {...buildPins(places), filters: NO_FILTERS});
+  }
+
+  it.each([
+    [101, 0],
+    [0, 150],
+    [80, 80],
+  ])(
+    'for a response of %i places and %i clusters',
+    async (placeCount, clusterCount) => {
+      servePlaces(
+        buildPlaces(Array(placeCount).fill({})),
+        buildClusters(clusterCount),
+      );
+
+      await renderLoadedMap();
+
+      expectFullMap();
+    },
+  );
+
+  it.each([100, 150])(
+    'when the selected place is not among %i pins',
+    async pinCount => {
+      const [selectedPlace, ...places] = buildPlaces(
+        Array(pinCount + 1).fill({}),
+      );
+      servePlaces(places);
+      mockServer.onGet(`/places/${selectedPlace.id}`).reply(200, selectedPlace);
+
+      await renderLoadedMap({
+        params: {target: {type: 'place', placeId: selectedPlace.id}},
+      });
+
+      expectFullMap();
+    },
+  );
+
+  it('for 150 stored pins', async () => {
+    const places = buildPlaces(Array(150).fill({}));
+
+    await renderScreen('Map', {
+      initializeStore: store => storePins(store, places),
+    });
+
+    expectFullMap();
   });
 
-  expect(screen.getByTestId('map').children).toHaveLength(MAX_MARKER_COUNT);
+  it('when a full response follows 100 other stored pins', async () => {
+    const places = buildPlaces(Array(200).fill({}));
+    servePlaces(places.slice(100));
+
+    await renderLoadedMap({
+      initializeStore: store => storePins(store, places.slice(0, 100)),
+    });
+
+    expectFullMap();
+    expect(screen.getByLabelText('Place 200, Café')).toBeOnTheScreen();
+  });
 });
 
 it.each(Object.entries(PIN_SCENARIOS))(

@@ -5,7 +5,11 @@ import type {PlaceSummary} from '@/api/generated/model';
 import type {ViewportPlaces} from '@/api/placeLists';
 import {useAdapters} from '@/atoms/adapters';
 import {freshFixAtom} from '@/features/location/atoms';
-import {mergeOverlappingClusters, reserveMarker} from '@/features/map/clusters';
+import {
+  MAX_MARKER_COUNT,
+  limitMarkers,
+  mergeOverlappingClusters,
+} from '@/features/map/clusters';
 import {
   buildPointBounds,
   computeClusterCamera,
@@ -54,7 +58,8 @@ export function PlacesMap({
   const pins = useMemo(() => {
     const places = loadedPins.places.filter(({id}) => id !== selectedId);
     const otherPins = mergeOverlappingClusters({...loadedPins, places}, zoom);
-    return selectedId === undefined ? otherPins : reserveMarker(otherPins);
+    const selectedCount = selectedId === undefined ? 0 : 1;
+    return limitMarkers(otherPins, MAX_MARKER_COUNT - selectedCount);
   }, [loadedPins, selectedId, zoom]);
   const fix = useAtomValue(freshFixAtom);
   const {markers, getClusterAppearance} = useMarkers(pins, selectedPlace);
