@@ -16,6 +16,16 @@ const storedNames = {
   migrations: {1: name => [name]},
 };
 
+describe('writeStoredValue', () => {
+  it('stores the version beside the value', () => {
+    const storage = createMemoryStorage();
+
+    writeStoredValue(storage, storedNames, ['Giulia']);
+
+    expect(storage.getItem('names')).toBe('{"version":2,"value":["Giulia"]}');
+  });
+});
+
 describe('readStoredValue', () => {
   it('returns what writeStoredValue wrote', () => {
     const storage = createMemoryStorage();

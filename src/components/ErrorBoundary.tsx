@@ -1,13 +1,16 @@
+import {useSetAtom} from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
+import {clearRestoredStateAtom} from '@/features/recovery/restoredState';
+
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
-  /** Discards whatever could raise the same error again. */
+  /** Discards the data in memory that could raise the same error again. */
   onReset: () => void;
 }
 
@@ -41,6 +44,11 @@ export class ErrorBoundary extends Component<
 
 function CrashMessage({onReset}: {onReset: () => void}) {
   const {t} = useTranslation();
+  const clearRestoredState = useSetAtom(clearRestoredStateAtom);
+  const returnToMap = () => {
+    clearRestoredState();
+    onReset();
+  };
   return (
     <ScrollView
       className="bg-surface"
@@ -49,7 +57,7 @@ function CrashMessage({onReset}: {onReset: () => void}) {
         icon={TriangleAlert}
         title={t('crash.title')}
         message={t('crash.message')}>
-        <Button title={t('crash.action')} onPress={onReset} />
+        <Button title={t('crash.action')} onPress={returnToMap} />
       </EmptyState>
     </ScrollView>
   );

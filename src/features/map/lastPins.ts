@@ -19,6 +19,13 @@ interface LastPins extends ViewportPlaces {
   filters: PlaceFilters;
 }
 
+export const NO_PINS: LastPins = {
+  places: [],
+  clusters: [],
+  placeCount: 0,
+  filters: NO_FILTERS,
+};
+
 /** The last loaded pins. They are drawn at launch, while loading, after a failure and offline. */
 export const lastPinsAtom = createPersistedAtom<LastPins>({
   key: 'lastPins',
@@ -36,7 +43,7 @@ export const lastPinsAtom = createPersistedAtom<LastPins>({
     placeCount: v.number(),
     filters: filtersSchema,
   }),
-  defaultValue: {places: [], clusters: [], placeCount: 0, filters: NO_FILTERS},
+  defaultValue: NO_PINS,
 });
 
 export const updateLastPinAtom = atom(null, (get, set, place: PlaceSummary) => {

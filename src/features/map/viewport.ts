@@ -5,6 +5,9 @@ import {adaptersAtom} from '@/atoms/adapters';
 import {createPersistedAtom} from '@/atoms/persistedAtom';
 import type {Camera, Viewport} from '@/utils/geometry';
 
+/** Above `MAX_ZOOM`, which a pinch can overshoot. */
+const MAX_STORED_ZOOM = 22;
+
 export const boundsSchema = v.object({
   west: v.number(),
   south: v.number(),
@@ -18,8 +21,12 @@ export const viewportAtom = createPersistedAtom<Viewport | null>({
   version: 1,
   schema: v.nullable(
     v.object({
-      center: v.object({lat: v.number(), lng: v.number()}),
-      zoom: v.number(),
+      // The native map starts from these, where no error boundary catches a failure.
+      center: v.object({
+        lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+        lng: v.pipe(v.number(), v.finite()),
+      }),
+      zoom: v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_STORED_ZOOM)),
       bounds: boundsSchema,
     }),
   ),
