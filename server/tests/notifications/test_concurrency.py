@@ -1,14 +1,17 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from sqlalchemy import delete, select
 
 from tests.database import commit_while_blocking
+from tests.factories import create_review
 from tests.notifications.conftest import ALL_PREFS_ON
 from varco.auth.models import AuthSession
 from varco.extensions import db
-from varco.notifications.creation import create_monthly_reminders
+from varco.notifications.creation import create_monthly_reminders, create_place_update_notifications
 from varco.notifications.models import Notification
 from varco.notifications.tasks import send_monthly_reminders
+from varco.places.aggregates import lock_place
 from varco.users.models import User
 
 
@@ -28,6 +31,15 @@ def test_simultaneous_reminder_runs_notify_once(app, clock, member):
 def test_account_deletion_includes_a_simultaneous_notification(app, client, clock, headers):
     clock.shift(timedelta(days=22))
     create_monthly_reminders()
+
+    commit_while_blocking(app, lambda: client.delete("/me", headers=headers))
+
+    assert list_recipient_ids() == []
+
+
+def test_account_deletion_includes_a_simultaneous_place_update(app, client, member, headers, place):
+    create_review(place, member)
+    create_place_update_notifications(lock_place(place.id), author_id=uuid4())
 
     commit_while_blocking(app, lambda: client.delete("/me", headers=headers))
 

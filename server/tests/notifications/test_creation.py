@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from tests.api_calls import post_review
 from tests.catalog_factories import create_catalog_place
@@ -11,6 +12,8 @@ from tests.factories import (
     create_reviews,
     remove_review,
 )
+from varco.extensions import db
+from varco.notifications.models import Notification
 from varco.notifications.tasks import send_monthly_reminders
 from varco.users.models import Locale
 from varco.users.service import suspend_user, update_profile
@@ -79,6 +82,15 @@ class TestPlaceUpdate:
         create_reviews(place, [4, 4])
 
         assert len(list_notifications()) == 1
+
+    def test_each_notification_has_its_own_id(self, clock, place):
+        create_reviews(place, [4, 4])
+        clock.shift(timedelta(days=1))
+
+        create_review(place, score=4)
+
+        ids = db.session.scalars(select(Notification.id)).all()
+        assert len(set(ids)) == len(ids) == 5
 
     def test_limit_is_per_place(self, client, member, place, list_notifications):
         other_place = create_catalog_place()

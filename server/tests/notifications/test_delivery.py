@@ -3,7 +3,7 @@ from unittest.mock import patch
 import pytest
 
 from tests.api_calls import get_card, post_review
-from tests.factories import create_review
+from tests.factories import create_review, create_reviews
 from varco.notifications.gateway import PushError
 from varco.notifications.tasks import push_pending_notifications
 
@@ -47,6 +47,17 @@ def test_periodic_task_skips_a_notification_that_was_read(client, member, header
     push_pending_notifications.run()
 
     assert list_payloads(push_gateway, member.id) == []
+
+
+def test_failure_within_a_batch_leaves_only_the_rest_pending(place, push_gateway):
+    with patch.object(push_gateway, "send", side_effect=PushError):
+        create_reviews(place, [4, 4, 4])
+    with patch.object(push_gateway, "send", side_effect=[None, PushError]):
+        push_pending_notifications.run()
+
+    push_pending_notifications.run()
+
+    assert len([event for event in push_gateway.events if event.user_id]) == 1
 
 
 def test_failed_broadcast_does_not_block_notifications(client, place, review, push_gateway):

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, func, select, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, SQLColumnExpression, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from varco.auth.models import AuthSession
@@ -49,19 +49,24 @@ class DeviceToken(Base):
 
 
 class Notification(Base):
-    """One review can write thousands of these, so the table has two indexes and no foreign key.
+    """One review can write thousands of these, so an insert touches only the small pending index.
 
-    `delete_account` deletes a member's rows, and a reviewed place is never deleted.
+    The table therefore has no primary or foreign key. `delete_account` deletes a member's rows, and
+    a reviewed place is never deleted. Select a member's rows with `is_addressed_to`.
     """
 
     __tablename__ = "notification"
     __table_args__ = (
-        # In the order of a member's list.
-        PrimaryKeyConstraint("user_id", "sent_at", "id"),
-        Index("ix_notification_pending", "sent_at", postgresql_where=text("pushed_at IS NULL")),
+        Index("ix_notification_pending", "user_id", postgresql_where=text("pushed_at IS NULL")),
+        Index(
+            "ix_notification_pushed",
+            *("user_id", "sent_at"),
+            postgresql_where=text("pushed_at IS NOT NULL"),
+        ),
     )
+    __mapper_args__ = {"primary_key": ["id"]}  # noqa: RUF012
 
-    id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
+    id: Mapped[UUID] = mapped_column(default=uuid4)
     user_id: Mapped[UUID]
     type: Mapped[NotificationType]
     place_id: Mapped[UUID | None] = mapped_column()
@@ -75,3 +80,8 @@ class Notification(Base):
     place_name: Mapped[str | None] = column_property(
         select(CatalogPlace.name).where(CatalogPlace.id == place_id).scalar_subquery()
     )
+
+    @classmethod
+    def is_addressed_to(cls, user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+        # The second condition is always true. It lets PostgreSQL use the two partial indexes.
+        return (cls.user_id == user_id) & (cls.pushed_at.is_(None) | cls.pushed_at.is_not(None))

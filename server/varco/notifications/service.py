@@ -60,7 +60,7 @@ def register_device(session: AuthSession, token: str, platform: DevicePlatform) 
 
 
 def list_notifications(user: User, cursor: str | None) -> NotificationPage:
-    is_own = Notification.user_id == user.id
+    is_own = Notification.is_addressed_to(user.id)
     page = fetch_page(
         select(Notification).where(is_own), Notification.sent_at, Notification.id, cursor
     )
@@ -73,7 +73,7 @@ def list_notifications(user: User, cursor: str | None) -> NotificationPage:
 def mark_notifications_read(user: User, notification_ids: list[UUID] | None) -> None:
     """Mark `notification_ids` as read, or all of the member's notifications for None."""
     statement = update(Notification).where(
-        Notification.user_id == user.id, Notification.read_at.is_(None)
+        Notification.is_addressed_to(user.id), Notification.read_at.is_(None)
     )
     if notification_ids is not None:
         statement = statement.where(Notification.id.in_(notification_ids))

@@ -1,8 +1,9 @@
 import logging
+from collections.abc import Sequence
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from varco.adapters import get_adapters
 from varco.clock import get_current_time
@@ -54,21 +55,37 @@ def send_monthly_reminders() -> None:
 
 def _push_pending_notifications() -> None:
     """Push each notification at least once. A crash before the commit repeats its batch."""
-    gateway = get_adapters().push_gateway
     statement = (
         select(Notification)
         .where(Notification.pushed_at.is_(None))
-        .order_by(Notification.sent_at)
+        .order_by(Notification.user_id, Notification.sent_at)
         .limit(PUSH_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
     try:
         while notifications := db.session.scalars(statement).all():
-            for notification in notifications:
-                if notification.read_at is None:
-                    gateway.send(notification.user_id, NOTIFICATION_SCHEMA.dump(notification))
-                notification.pushed_at = get_current_time()
-            db.session.commit()
+            _push_batch(notifications)
     except PushError as error:
-        db.session.commit()
         logger.info("Notifications remain pending: %s", error)
+
+
+def _push_batch(notifications: Sequence[Notification]) -> None:
+    """Commit those that were pushed, also when a later one raises."""
+    gateway = get_adapters().push_gateway
+    pushed = []
+    try:
+        for notification in notifications:
+            if notification.read_at is None:
+                gateway.send(notification.user_id, NOTIFICATION_SCHEMA.dump(notification))
+            pushed.append(notification)
+    finally:
+        db.session.execute(
+            update(Notification)
+            .where(
+                Notification.pushed_at.is_(None),
+                Notification.user_id.in_([notification.user_id for notification in pushed]),
+                Notification.id.in_([notification.id for notification in pushed]),
+            )
+            .values(pushed_at=get_current_time())
+        )
+        db.session.commit()

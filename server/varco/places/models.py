@@ -60,6 +60,8 @@ class Place(DetailColumns, Base):
     has_badge: Mapped[bool]
     badge_since: Mapped[datetime | None]
     updated_at: Mapped[datetime | None]
+    # The last UTC day on which a post notified the reviewers from earlier days.
+    last_notified_date: Mapped[date | None]
 
     catalog_place: Mapped[CatalogPlace] = relationship()
     feature_summaries: Mapped[dict[Feature, FeatureSummary]] = relationship(

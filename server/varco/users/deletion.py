@@ -20,6 +20,6 @@ def delete_account(user: User) -> None:
     lock_user(user)
     delete_all_reviews(user)
     db.session.execute(delete(User).where(User.id == user.id))
-    # Last, since the statement above waits for every transaction that is notifying the member.
-    db.session.execute(delete(Notification).where(Notification.user_id == user.id))
+    # Last, since the steps above wait for every transaction that is notifying the member.
+    db.session.execute(delete(Notification).where(Notification.is_addressed_to(user.id)))
     commit_transaction()
