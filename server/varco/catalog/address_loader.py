@@ -67,7 +67,7 @@ class AddressLoader:
     def stage_segments(self) -> None:
         """Put the streets' geometry in `staged_segment`, for places without an address."""
         rows = (
-            (self._registry.register_segment(segment).name, f"[{segment.mercator_points}]")
+            (self._registry.register_segment(segment).name, f"[{segment.outline}]")
             for segment in self._extract.iterate_segments()
         )
         self._queue.execute_sql(CREATE_STAGED_SEGMENTS_SQL)

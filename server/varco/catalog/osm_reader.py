@@ -1,13 +1,12 @@
 """Streams the tagged objects of an OpenStreetMap file, each with a geometry."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from datetime import date
 from itertools import islice
 from operator import attrgetter
 from pathlib import Path
 from typing import Any, NamedTuple
 
-import orjson
 import osmium
 import shapely
 from msgspec import Struct
@@ -21,7 +20,9 @@ from osmium.filter import (
 )
 from osmium.osm import NODE, RELATION, WAY
 
+from varco.catalog.bulk import iterate_batches
 from varco.catalog.errors import CatalogImportError
+from varco.catalog.shapes import Shape, build_relation_shape, build_way_shapes
 from varco.catalog.xml_markup import check_no_overpass_error, find_deleted_provider_ids
 
 FILE_SUFFIXES = (".osm", ".pbf", ".xml", ".gz", ".bz2")
@@ -30,10 +31,9 @@ XML_SUFFIXES = (".osm", ".xml")
 RELEVANT_KEYS = ("name", "brand", "addr:housenumber")
 AREA_RELATION_TYPES = frozenset({"multipolygon", "boundary", "site", "building"})
 MUNICIPALITY_ADMIN_LEVEL = "8"
+WAY_BATCH_SIZE = 2000
 
 Tags = dict[str, str]
-# Positions as [lng, lat].
-Points = list[list[float]]
 # The geometry of each way that a relation needs, by id; None while the file has not supplied it.
 MemberLines = dict[int, shapely.Geometry | None]
 
@@ -41,12 +41,15 @@ MemberLines = dict[int, shapely.Geometry | None]
 class OsmObject(Struct):
     provider_id: str
     tags: Tags
-    lat: float
-    lng: float
-    # Empty for a node. A way's nodes, as far as the extract has them. A relation's convex hull.
-    outline: Points
-    # What the object encloses, if a ring closes.
-    area: shapely.Geometry | None
+    shape: Shape
+    edit_date: date | None
+
+
+class Way(Struct):
+    id: int
+    tags: Tags
+    # The nodes that the extract has: a line, or a point.
+    wkb: bytes
     edit_date: date | None
 
 
@@ -67,7 +70,7 @@ class OsmReader:
         self._path = path
         # Absolute, because libosmium downloads a path that starts with a URL scheme.
         self._file = osmium.io.File(path.absolute(), split_file_name(path)[1])
-        self._geojson_factory = osmium.geom.GeoJSONFactory()
+        self._wkb_factory = osmium.geom.WKBFactory()
 
     def read_nodes(self) -> Iterator[OsmObject]:
         return self._exclude_deleted(self._translate_errors(self._read_nodes()))
@@ -103,7 +106,9 @@ class OsmReader:
             for relation in relations
             for way_id in relation.outer_way_ids + relation.inner_way_ids
         }
-        yield from self._read_ways(location_handler, member_lines)
+        ways = self._read_ways(location_handler, member_lines)
+        for batch in iterate_batches(ways, WAY_BATCH_SIZE):
+            yield from _assemble_ways(batch, member_lines)
         yield from _assemble_relations(relations, locations, member_lines)
 
     def _translate_errors(self, objects: Iterator[OsmObject]) -> Iterator[OsmObject]:
@@ -126,43 +131,35 @@ class OsmReader:
             feature = node.__geo_interface__
             tags = feature["properties"]
             lng, lat = feature["geometry"]["coordinates"]
-            yield OsmObject(f"osm:n{node.id}", tags, lat, lng, [], None, _get_edit_date(node, tags))
+            yield OsmObject(f"osm:n{node.id}", tags, Shape(lat, lng), _get_edit_date(node, tags))
 
     def _read_ways(
         self, location_handler: osmium.NodeLocationsForWays, member_lines: MemberLines
-    ) -> Iterator[OsmObject]:
-        """Also fills in `member_lines`."""
+    ) -> Iterator[Way]:
         way_filter = _match_any(_build_relevance_filter(), IdFilter(member_lines))
         for way in self._iterate_objects(WAY, way_filter, location_handler):
-            way_id, tags, points = way.id, _read_tags(way), self._read_points(way)
-            if not points:
+            if wkb := self._read_wkb(way):
+                tags = _read_tags(way)
+                yield Way(way.id, tags, wkb, _get_edit_date(way, tags))
+            else:
                 self.skipped_way_count += 1
-                continue
-            if way_id in member_lines:
-                member_lines[way_id] = _build_line(points)
-            if not tags:
-                continue
-            is_area = len(points) > 3 and points[0] == points[-1] and "highway" not in tags
-            area = shapely.polygons(points) if is_area else None
-            lat, lng = _find_inner_point(area) if area else _find_middle_point(points)
-            edit_date = _get_edit_date(way, tags)
-            yield OsmObject(f"osm:w{way_id}", tags, lat, lng, points, area, edit_date)
 
-    def _read_points(self, way: osmium.osm.Way) -> Points:
+    def _read_wkb(self, way: osmium.osm.Way) -> bytes | None:
         try:
-            geojson = self._geojson_factory.create_linestring(way)
+            return bytes.fromhex(self._wkb_factory.create_linestring(way))
         except (osmium.InvalidLocationError, RuntimeError):
-            return self._list_located_points(way)
-        points: Points = orjson.loads(geojson)["coordinates"]
-        return points
+            return self._read_clipped_wkb(way)
 
-    def _list_located_points(self, way: osmium.osm.Way) -> Points:
+    def _read_clipped_wkb(self, way: osmium.osm.Way) -> bytes | None:
         """Return what a clipped extract has of a way that is no complete line."""
         if any(node.ref < 0 for node in way.nodes):
             raise CatalogImportError(
                 f"{self._path} has negative node ids in way {way.id}; run `osmium renumber` on it"
             )
-        return [[node.lon, node.lat] for node in way.nodes if node.location.valid()]
+        points = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
+        if not points:
+            return None
+        return (shapely.LineString(points) if len(points) > 1 else shapely.Point(points[0])).wkb
 
     def _read_area_relations(
         self, location_handler: osmium.NodeLocationsForWays
@@ -217,8 +214,15 @@ def _read_tags(osm_object: osmium.osm.OSMObject[Any]) -> Tags:
     return dict(islice(osm_object.tags, len(osm_object.tags)))
 
 
-def _build_line(points: Points) -> shapely.Geometry:
-    return shapely.LineString(points) if len(points) > 1 else shapely.Point(points[0])
+def _assemble_ways(ways: list[Way], member_lines: MemberLines) -> Iterator[OsmObject]:
+    """Also fills in `member_lines`."""
+    lines = shapely.from_wkb([way.wkb for way in ways]).tolist()
+    shapes = build_way_shapes(lines, is_road=["highway" in way.tags for way in ways])
+    for way, line, shape in zip(ways, lines, shapes, strict=True):
+        if way.id in member_lines:
+            member_lines[way.id] = line
+        if way.tags:
+            yield OsmObject(f"osm:w{way.id}", way.tags, shape, way.edit_date)
 
 
 def _assemble_relations(
@@ -231,7 +235,8 @@ def _assemble_relations(
             members += map(member_lines.get, relation.inner_way_ids)
         members += (_find_node_point(locations, node_id) for node_id in relation.node_ids)
         if parts := list(filter(None, members)):
-            yield _assemble_relation(relation, parts)
+            shape = build_relation_shape(parts)
+            yield OsmObject(relation.provider_id, relation.tags, shape, relation.edit_date)
 
 
 def _find_node_point(locations: osmium.index.LocationTable, node_id: int) -> shapely.Point | None:
@@ -240,29 +245,6 @@ def _find_node_point(locations: osmium.index.LocationTable, node_id: int) -> sha
     except KeyError:
         return None
     return shapely.Point(location.lon, location.lat) if location.valid() else None
-
-
-def _assemble_relation(relation: Relation, parts: Sequence[shapely.Geometry]) -> OsmObject:
-    # The union splits lines where they cross, which `build_area` requires.
-    linework = shapely.union_all(parts)
-    area = shapely.build_area(linework) or None
-    lat, lng = _find_inner_point(area or linework)
-    hull = shapely.get_coordinates(linework.convex_hull).tolist()
-    return OsmObject(relation.provider_id, relation.tags, lat, lng, hull, area, relation.edit_date)
-
-
-def _find_inner_point(geometry: shapely.Geometry) -> tuple[float, float]:
-    """Return (lat, lng) of the centroid, or of a point on `geometry` if that lies outside."""
-    lng, lat = shapely.get_coordinates(shapely.centroid(geometry))[0].tolist()
-    if not shapely.intersects_xy(geometry, lng, lat):
-        lng, lat = shapely.get_coordinates(shapely.point_on_surface(geometry))[0].tolist()
-    return round(lat, 7), round(lng, 7)
-
-
-def _find_middle_point(points: Points) -> tuple[float, float]:
-    """Return (lat, lng) of the middle node, or halfway between the two middle nodes."""
-    first, second = points[(len(points) - 1) // 2], points[len(points) // 2]
-    return round((first[1] + second[1]) / 2, 7), round((first[0] + second[0]) / 2, 7)
 
 
 def _get_edit_date(osm_object: osmium.osm.OSMObject[Any], tags: Tags) -> date | None:

@@ -126,7 +126,7 @@ def stage_places(extract: Extract, queue: StatementQueue) -> Future[int]:
             record.lng,
             town and town.name,
             place.street_address,
-            place.mercator_points and f"({place.mercator_points})",
+            place.outline,
             *place.columns,
         )
 

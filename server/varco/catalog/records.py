@@ -1,6 +1,5 @@
 """Turns OpenStreetMap objects into catalog records, which wait on disk until towns are known."""
 
-import math
 from collections import Counter
 from collections.abc import Iterable
 from datetime import date
@@ -12,8 +11,8 @@ from msgspec import Struct
 
 from varco.catalog import tags as tag_values
 from varco.catalog.categories import CATEGORY_BY_SUBCATEGORY, Subcategory, classify_tags
-from varco.catalog.geometry import format_mercator_points
 from varco.catalog.osm_reader import OsmObject, Tags, is_municipality
+from varco.catalog.shapes import format_outlines
 from varco.catalog.spool import Spool
 from varco.catalog.tags import get_first_value, get_keyword, get_text
 from varco.catalog.towns import TOWN_KINDS, Cell, Town, get_cell
@@ -67,7 +66,7 @@ class SegmentRecord(Struct, array_like=True):
     record: Record
     # From end to end, in degrees.
     length: float
-    mercator_points: str
+    outline: str
 
 
 class PlaceRecord(Struct, array_like=True):
@@ -75,7 +74,7 @@ class PlaceRecord(Struct, array_like=True):
     provider_id: str
     street_address: str | None
     # Empty for a node.
-    mercator_points: str
+    outline: str
     columns: PlaceColumns
 
 
@@ -100,7 +99,7 @@ class RecordSet:
             self._add_object(osm_object)
 
     def _add_object(self, osm_object: OsmObject) -> None:
-        tags, lat, lng = osm_object.tags, osm_object.lat, osm_object.lng
+        tags, lat, lng = osm_object.tags, osm_object.shape.lat, osm_object.shape.lng
         city_tag = get_text(tags, "addr:city")
         if city_tag:
             self.city_tag_counts[city_tag, get_cell(lat, lng)] += 1
@@ -129,7 +128,7 @@ class RecordSet:
     def _add_geography(
         self, osm_object: OsmObject, record: Record, name: str, is_place: bool
     ) -> None:
-        tags, outline = osm_object.tags, osm_object.outline
+        tags, shape = osm_object.tags, osm_object.shape
         if tags.get("place") in TOWN_KINDS or is_municipality(tags):
             town = Town(
                 name,
@@ -139,17 +138,16 @@ class RecordSet:
                 record.lat,
                 record.lng,
             )
-            if not (is_municipality(tags) and outline):
+            if not (is_municipality(tags) and shape.outline):
                 self.towns.append(TownRecord(town, None))
             # What remains of a clipped boundary says nothing about where its town is.
-            elif osm_object.area is not None:
-                self.towns.append(TownRecord(town, osm_object.area))
-        elif tags.get("place") == "square" or (outline and tags.get("highway") in STREET_TYPES):
-            points = outline or [[record.lng, record.lat]]
-            # PostgreSQL puts a path of one point at distance 0 from everything.
-            points = points * 2 if len(points) == 1 else points
-            length = math.dist(points[0], points[-1])
-            self.segments.append(SegmentRecord(record, length, format_mercator_points(points)))
+            elif shape.area is not None:
+                self.towns.append(TownRecord(town, shape.area))
+        elif tags.get("place") == "square" or (
+            shape.outline and tags.get("highway") in STREET_TYPES
+        ):
+            outline = shape.outline or format_outlines([shapely.Point(shape.lng, shape.lat)])[0]
+            self.segments.append(SegmentRecord(record, shape.length, outline))
         elif not is_place and _is_named_object(tags):
             self.named_objects.append(record)
 
@@ -180,5 +178,5 @@ def _build_place(
         osm_toilets_wheelchair=get_keyword(tags, "toilets:wheelchair"),
         osm_date=tag_values.parse_check_date(tags) or osm_object.edit_date,
     )
-    outline = format_mercator_points(osm_object.outline)
+    outline = osm_object.shape.outline
     return PlaceRecord(record, osm_object.provider_id, street_address, outline, columns)

@@ -27,9 +27,10 @@ SET LOCAL work_mem = '64MB';
 SET LOCAL jit = off;
 """
 
+# Of the columns that queries filter on. Autovacuum analyzes the others later.
 ANALYZE_SQL = """
-ANALYZE catalog_place, catalog_town, catalog_street, catalog_house_number, catalog_named_object,
-        map_cell
+ANALYZE catalog_place (mercator, lat, lng, category, has_badge, filter_mask),
+        catalog_house_number (street_id), map_cell
 """
 
 
