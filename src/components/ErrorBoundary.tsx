@@ -1,16 +1,13 @@
-import {useSetAtom} from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {clearRestoredStateAtom} from '@/features/recovery/restoredState';
-
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
-  /** Discards the data in memory that could raise the same error again. */
+  /** Discards whatever could raise the same error again. */
   onReset: () => void;
 }
 
@@ -44,11 +41,6 @@ export class ErrorBoundary extends Component<
 
 function CrashMessage({onReset}: {onReset: () => void}) {
   const {t} = useTranslation();
-  const clearRestoredState = useSetAtom(clearRestoredStateAtom);
-  const returnToMap = () => {
-    clearRestoredState();
-    onReset();
-  };
   return (
     <ScrollView
       className="bg-surface"
@@ -57,7 +49,7 @@ function CrashMessage({onReset}: {onReset: () => void}) {
         icon={TriangleAlert}
         title={t('crash.title')}
         message={t('crash.message')}>
-        <Button title={t('crash.action')} onPress={returnToMap} />
+        <Button title={t('crash.action')} onPress={onReset} />
       </EmptyState>
     </ScrollView>
   );
