@@ -26,6 +26,18 @@ def create_test_database(name):
     drop_database(url)
 
 
+def get_server_address(engine):
+    """Return the server's (host, port) pair, or the path of its Unix socket."""
+    with engine.connect() as connection:
+        info = connection.connection.dbapi_connection.info
+        is_unix_socket = info.host.startswith("/")
+        return f"{info.host}/.s.PGSQL.{info.port}" if is_unix_socket else (info.host, info.port)
+
+
+def route_to_loopback_port(database_url, port):
+    return database_url.set(host="127.0.0.1", port=port).difference_update_query(["host", "port"])
+
+
 def delete_all_rows():
     db.session.rollback()
     tables = reversed(Base.metadata.sorted_tables)

@@ -42,7 +42,13 @@ DEFAULT_SETTINGS: Settings = {
     "SQLALCHEMY_ENGINE_OPTIONS": {
         "pool_pre_ping": True,
         "pool_timeout": 8,
-        "connect_args": {"connect_timeout": 3},
+        "connect_args": {
+            "connect_timeout": 3,
+            # Detects an unreachable host after 25 s, however long the statement may run.
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
+            "keepalives_count": 3,
+        },
         # Keeps e-mail addresses, coordinates and search text out of logged exceptions.
         "hide_parameters": True,
     },

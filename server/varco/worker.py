@@ -4,6 +4,7 @@ from celery import Celery
 from celery.signals import setup_logging
 
 from varco import create_app
+from varco.database_timeouts import TASK_STATEMENT_TIMEOUT_SECONDS, enable_database_timeouts
 from varco.logs import configure_logging
 
 
@@ -13,4 +14,6 @@ def keep_logging_configuration(**_kwargs: object) -> None:
 
 
 configure_logging()
-app: Celery = create_app().extensions["celery"]
+flask_app = create_app()
+enable_database_timeouts(flask_app, TASK_STATEMENT_TIMEOUT_SECONDS)
+app: Celery = flask_app.extensions["celery"]

@@ -8,7 +8,7 @@ import pytest
 
 from tests.integration.support.processes import wait_until
 from tests.integration.support.stack import SERVER_DIRECTORY
-from tests.integration.support.tcp_proxy import Fault
+from tests.tcp_proxy import Fault
 
 JEST_COMMAND = ["node_modules/.bin/jest", "--config", "integration/jest.config.js", "--runInBand"]
 JEST_TIMEOUT_SECONDS = 150

@@ -2,6 +2,7 @@
 
 import re
 import socket
+from concurrent.futures import ThreadPoolExecutor
 from urllib.parse import urlsplit
 
 import pytest
@@ -10,7 +11,7 @@ from tests.integration.support import catalog
 from tests.integration.support.clients import REQUEST_TIMEOUT_SECONDS, ApiClient
 from tests.integration.support.processes import wait_until
 from tests.integration.support.services import extract_code
-from tests.integration.support.tcp_proxy import Fault
+from tests.tcp_proxy import Fault
 
 SEARCH_PATH = f"/search?q=pasticceria&proximity={catalog.PROXIMITY}"
 COORDINATE_PATTERN = r"\b(46\.[45]\d|11\.3\d)"
@@ -34,6 +35,14 @@ def log_text(stack):
     with stack.proxies["postgresql"].inject_fault(Fault.DOWN):
         client.request("GET", SEARCH_PATH)
         client.request_code()
+    # These fail inside a statement, whose parameters the database error can quote.
+    with stack.lock_table("sign_in_code, catalog_place"), ThreadPoolExecutor() as executor:
+        failures = [
+            executor.submit(client.request_code),
+            executor.submit(client.request, "GET", SEARCH_PATH),
+            executor.submit(client.request, "GET", f"/places?bbox={catalog.BBOX}"),
+        ]
+    assert [failure.result().status_code for failure in failures] == [503] * len(failures)
     client.request("GET", "/end-of-run")
     wait_until(lambda: "/end-of-run" in stack.processes["web"].read_log(), "the last log line")
     return "\n".join(process.read_log() for process in stack.processes.values())

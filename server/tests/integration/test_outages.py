@@ -6,8 +6,8 @@ import pytest
 
 from tests.integration.support import catalog
 from tests.integration.support.processes import wait_until
-from tests.integration.support.tcp_proxy import Fault
 from tests.photos.images import create_camera_file
+from tests.tcp_proxy import Fault
 
 # More than a worker of the Procfile's concurrency prefetches by default.
 BACKLOG_TASK_COUNT = 10
@@ -109,20 +109,3 @@ def test_upload_names_an_s3_outage(stack, member, place_id, fault):
         response = member.upload_photo(review["id"], create_camera_file())
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
-
-
-@pytest.mark.parametrize(
-    "path", ["/health", "/me", f"/places?bbox={catalog.BBOX}", "/search?q=pasticceria"]
-)
-def test_api_answers_503_while_postgresql_is_down(stack, member, path):
-    with stack.proxies["postgresql"].inject_fault(Fault.DOWN):
-        response = member.request("GET", path)
-
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
-
-
-def test_first_request_after_a_postgresql_outage_succeeds(stack, member, place_id):
-    with stack.proxies["postgresql"].inject_fault(Fault.DOWN):
-        assert member.post_review(place_id).status_code == 503
-
-    assert member.post_review(place_id).status_code == 201

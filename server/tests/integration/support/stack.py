@@ -12,6 +12,7 @@ from pathlib import Path
 import requests
 from sqlalchemy import NullPool, create_engine, text
 
+from tests.database import get_server_address, route_to_loopback_port
 from tests.integration.support import catalog
 from tests.integration.support.processes import (
     DEFAULT_TIMEOUT_SECONDS,
@@ -21,7 +22,7 @@ from tests.integration.support.processes import (
     wait_until,
 )
 from tests.integration.support.services import RedisServer, S3Server, SmtpServer
-from tests.integration.support.tcp_proxy import TcpProxy
+from tests.tcp_proxy import TcpProxy
 
 SERVER_DIRECTORY = Path(__file__).parents[3]
 
@@ -52,7 +53,7 @@ class ProductionStack(ExitStack):
         self.processes = {name: self._start_process(name, line) for name, line in commands.items()}
         self.s3.create_bucket()
         for url in (self.api_url, self.socket_url):
-            _wait_until_healthy(url)
+            wait_until_healthy(url)
         wait_until(lambda: " ready." in self.processes["worker"].read_log(), "the Celery worker")
 
     def run_flask_command(self, *arguments):
@@ -90,7 +91,7 @@ class ProductionStack(ExitStack):
         self.redis = self.enter_context(RedisServer(self._directory))
         self.smtp = self.enter_context(SmtpServer())
         upstream_addresses = {
-            "postgresql": self._get_database_address(),
+            "postgresql": get_server_address(self._engine),
             "redis": (LOOPBACK_HOST, self.redis.port),
             "s3": (LOOPBACK_HOST, self.s3.port),
             "smtp": (LOOPBACK_HOST, self.smtp.port),
@@ -100,16 +101,10 @@ class ProductionStack(ExitStack):
             for name, address in upstream_addresses.items()
         }
 
-    def _get_database_address(self):
-        with self._engine.connect() as connection:
-            info = connection.connection.dbapi_connection.info
-            is_unix_socket = info.host.startswith("/")
-            return f"{info.host}/.s.PGSQL.{info.port}" if is_unix_socket else (info.host, info.port)
-
     def _build_environment(self):
-        database_url = self._database_url.set(
-            drivername="postgresql", host=LOOPBACK_HOST, port=self.proxies["postgresql"].port
-        ).difference_update_query(["host", "port"])
+        database_url = route_to_loopback_port(
+            self._database_url.set(drivername="postgresql"), self.proxies["postgresql"].port
+        )
         return {
             # The scripts of the virtual environment that runs pytest.
             "PATH": os.pathsep.join([str(Path(sys.executable).parent), os.environ["PATH"]]),
@@ -134,7 +129,7 @@ class ProductionStack(ExitStack):
         }
 
 
-def _wait_until_healthy(url):
+def wait_until_healthy(url):
     wait_until(
         lambda: requests.get(f"{url}/health", timeout=10).status_code == 204,
         f"{url}/health to answer 204",

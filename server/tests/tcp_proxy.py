@@ -7,8 +7,7 @@ import socketserver
 import threading
 from enum import StrEnum, auto
 
-from tests.integration.support.processes import LOOPBACK_HOST
-
+LOOPBACK_HOST = "127.0.0.1"
 BUFFER_BYTES = 65536
 
 
@@ -31,6 +30,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         self._upstream_address = upstream_address
         self._fault = None
         self._clients = set()
+        self._hung_clients = set()
 
     @contextlib.contextmanager
     def inject_fault(self, fault):
@@ -41,6 +41,15 @@ class TcpProxy(socketserver.ThreadingTCPServer):
             yield
         finally:
             self._fault = None
+            self.drop_connections()
+
+    @contextlib.contextmanager
+    def hang_existing_connections(self):
+        """As after a failover: open connections never answer again, and new ones work."""
+        self._hung_clients = set(self._clients)
+        try:
+            yield
+        finally:
             self.drop_connections()
 
     def drop_connections(self):
@@ -76,7 +85,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
                     data = key.fileobj.recv(BUFFER_BYTES)
                     if not data:
                         return
-                    if self._fault is None:
+                    if self._fault is None and client not in self._hung_clients:
                         key.data.sendall(data)
 
     def __enter__(self):
