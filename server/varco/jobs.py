@@ -7,7 +7,7 @@ from typing import Any
 
 from celery import Celery, Task
 from celery.schedules import crontab
-from flask import Flask, current_app
+from flask import Flask, current_app, g
 from kombu.exceptions import OperationalError
 
 from varco.settings import REDIS_TIMEOUT_SECONDS
@@ -82,8 +82,12 @@ def enqueue_task(task: "Task[..., None]", *args: str) -> None:
 
     The request has already succeeded, and a periodic task repeats all durable work.
     """
+    # A request can enqueue a task per review, and each attempt would wait for the timeout.
+    if g.get("is_broker_unavailable"):
+        return
     celery_app: Celery = current_app.extensions["celery"]
     try:
         celery_app.tasks[task.name].delay(*args)
     except OperationalError:
+        g.is_broker_unavailable = True
         logger.warning("Task %s was not enqueued: the broker is unavailable", task.name)

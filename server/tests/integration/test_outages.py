@@ -1,4 +1,4 @@
-"""One dependency at a time is down or hung. Every request has the app's 10 s timeout."""
+"""Redis, SMTP or S3 is down or hung. Every request has the app's 10 s timeout."""
 
 from concurrent.futures import ThreadPoolExecutor
 
@@ -11,21 +11,35 @@ from tests.tcp_proxy import Fault
 
 # More than a worker of the Procfile's concurrency prefetches by default.
 BACKLOG_TASK_COUNT = 10
+# The Procfile's default. Without Redis, each worker counts rate limits in its own memory.
+API_WORKER_COUNT = 2
+CODES_PER_ADDRESS = 5
+# Each review enqueues a task, and a wait for Redis per task would exceed the app's timeout.
+REVIEW_COUNT = 12
+
+
+@pytest.fixture(scope="module")
+def reusable_place_ids(unreviewed_place_ids):
+    return [next(unreviewed_place_ids) for _ in range(REVIEW_COUNT)]
 
 
 @pytest.mark.parametrize("fault", Fault)
 @pytest.mark.parametrize("service_name", ["redis", "smtp", "s3"])
-def test_browsing_works_during_an_outage(stack, visitor, place_id, service_name, fault):
+def test_browsing_works_during_an_outage(stack, member, place_id, service_name, fault):
+    review = member.create_review(place_id)
+    member.upload_photo(review["id"], create_camera_file()).raise_for_status()
     paths = [
         f"/places?bbox={catalog.BBOX}",
         f"/places/nearby?proximity={catalog.PROXIMITY}",
         "/search?q=pasticceria",
         f"/places/{place_id}",
         f"/places/{place_id}/reviews",
+        "/me/reviews",
+        "/notifications",
     ]
 
     with stack.proxies[service_name].inject_fault(fault):
-        statuses = {path: visitor.request("GET", path).status_code for path in paths}
+        statuses = {path: member.request("GET", path).status_code for path in paths}
 
     assert statuses == dict.fromkeys(paths, 200)
 
@@ -37,6 +51,20 @@ def test_posting_a_review_works_during_an_outage(stack, member, place_id, servic
         response = member.post_review(place_id)
 
     assert response.status_code == 201
+
+
+@pytest.mark.parametrize("fault", Fault)
+@pytest.mark.parametrize("service_name", ["redis", "s3"])
+def test_deleting_an_account_works_during_an_outage(
+    stack, member, reusable_place_ids, service_name, fault
+):
+    reviews = [member.create_review(place_id) for place_id in reusable_place_ids]
+    member.upload_photo(reviews[0]["id"], create_camera_file()).raise_for_status()
+
+    with stack.proxies[service_name].inject_fault(fault):
+        response = member.request("DELETE", "/me")
+
+    assert response.status_code == 204
 
 
 def test_simultaneous_reviews_are_posted_when_redis_hangs(
@@ -58,14 +86,24 @@ def test_sign_in_works_during_a_redis_outage(stack, visitor, fault):
     assert visitor.request("GET", "/me").status_code == 200
 
 
+@pytest.mark.parametrize("fault", Fault)
+def test_sign_in_limit_holds_during_a_redis_outage(stack, visitor, fault):
+    with stack.proxies["redis"].inject_fault(fault), ThreadPoolExecutor(24) as executor:
+        statuses = list(executor.map(lambda _: visitor.request_code().status_code, range(24)))
+
+    assert set(statuses) == {204, 429}
+    assert statuses.count(204) <= CODES_PER_ADDRESS * API_WORKER_COUNT
+
+
+@pytest.mark.parametrize("fault", Fault)
 def test_notification_from_a_redis_outage_is_pushed_afterwards(
-    stack, member, create_member, connect_socket, place_id
+    stack, member, create_member, connect_socket, place_id, fault
 ):
     socket = connect_socket(member)
     member.create_review(place_id)
     other_member = create_member()
 
-    with stack.proxies["redis"].inject_fault(Fault.DOWN):
+    with stack.proxies["redis"].inject_fault(fault):
         other_member.create_review(place_id)
 
     assert socket.wait_for_notification("placeUpdate")["placeId"] == place_id

@@ -1,6 +1,6 @@
 """An OpenStreetMap file with a row of cafés."""
 
-PLACE_COUNT = 80
+PLACE_COUNT = 90
 LATITUDE = 46.4983
 FIRST_LONGITUDE = 11.3548
 BBOX = "11.3541,46.4961,11.3641,46.5011"

@@ -4,6 +4,7 @@ import email
 import email.policy
 import json
 import secrets
+from functools import partial
 
 import boto3
 from aiosmtpd.controller import Controller
@@ -27,7 +28,8 @@ class RedisServer(ChildProcess):
         self.port = allocate_port()
         arguments = ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(self.port)]
         super().__init__([*arguments, "--save", ""], directory / "redis.log", cwd=directory)
-        self.client = Redis.from_url(f"redis://{LOOPBACK_HOST}:{self.port}")
+        self.url = f"redis://{LOOPBACK_HOST}:{self.port}"
+        self.client = Redis.from_url(self.url)
 
     def start(self):
         super().start()
@@ -83,15 +85,16 @@ class S3Server(ChildProcess):
         )
 
     def create_bucket(self):
-        """Create the bucket, and wait until it accepts an object."""
+        """Create the bucket, and wait until it accepts objects."""
         errors = [BotoCoreError, ClientError]
         wait_until(self.client.list_buckets, "S3 to answer", errors)
         self.client.create_bucket(Bucket=self.bucket)
-        wait_until(
-            lambda: self.client.put_object(Bucket=self.bucket, Key="probe", Body=b"0" * 4096),
-            "S3 to store an object",
-            errors,
-        )
+        # A new SeaweedFS can stall its second write for longer than the API's timeout.
+        for key in ("probe-1", "probe-2"):
+            put_object = partial(
+                self.client.put_object, Bucket=self.bucket, Key=key, Body=bytes(4096)
+            )
+            wait_until(put_object, f"S3 to store {key}", errors)
 
     def list_photo_keys(self, photo_id):
         response = self.client.list_objects_v2(Bucket=self.bucket, Prefix=f"photos/{photo_id}")
