@@ -8,6 +8,7 @@ from tests.integration.support import catalog
 from tests.integration.support.processes import wait_until
 from tests.photos.images import create_camera_file
 from tests.tcp_proxy import Fault
+from varco.notifications.gateway import PushError, SocketIoPushGateway
 
 # More than a worker of the Procfile's concurrency prefetches by default.
 BACKLOG_TASK_COUNT = 10
@@ -107,6 +108,20 @@ def test_notification_from_a_redis_outage_is_pushed_afterwards(
         other_member.create_review(place_id)
 
     assert socket.wait_for_notification("placeUpdate")["placeId"] == place_id
+
+
+def test_push_after_a_dropped_subscription_is_received(stack, member, connect_socket):
+    socket = connect_socket(member)
+    gateway = SocketIoPushGateway({"REDIS_URL": stack.redis.url})
+
+    def send_reminder():
+        gateway.send(member.user_id, {"type": "reminder"})
+        return True
+
+    stack.redis.client.client_kill_filter(_type="pubsub")
+    wait_until(send_reminder, "a subscriber to accept the push", [PushError])
+
+    assert socket.wait_for_notification("reminder")
 
 
 def test_worker_with_a_backlog_resumes_after_a_redis_outage(

@@ -6,6 +6,9 @@ from uuid import UUID
 
 from flask import Flask, request
 from flask_socketio import SocketIO, join_room
+from redis.backoff import NoBackoff
+from redis.retry import Retry
+from socketio import RedisManager  # type: ignore[import-untyped]
 from socketio.exceptions import ConnectionRefusedError  # type: ignore[import-untyped]
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
@@ -21,6 +24,7 @@ NAMESPACE = "/"
 REVOCATION_CHECK_INTERVAL_SECONDS = 2
 # The only message that a client has to send is its token.
 MAX_MESSAGE_BYTES = 4096
+REDIS_RETRY_COUNT = 3
 
 logger = logging.getLogger(__name__)
 
@@ -35,8 +39,7 @@ class SocketServer:
         self._socketio: Any = SocketIO(  # type: ignore[call-arg]
             app,
             async_mode="gevent",
-            message_queue=app.config["REDIS_URL"],
-            channel=REDIS_CHANNEL,
+            client_manager=_create_redis_manager(app.config["REDIS_URL"]),
             transports=["websocket"],
             max_http_buffer_size=MAX_MESSAGE_BYTES,
             manage_session=False,
@@ -91,6 +94,13 @@ class SocketServer:
         for sid, session_id in session_ids_by_sid.items():
             if session_id not in active_ids:
                 self._socketio.server.disconnect(sid, ignore_queue=True)
+
+
+def _create_redis_manager(redis_url: str) -> RedisManager:
+    # redis-py subscribes again after a lost connection. Without a retry it then raises, and
+    # RedisManager abandons that subscription, whose unread events would count as pushed.
+    retry = Retry(NoBackoff(), REDIS_RETRY_COUNT)
+    return RedisManager(redis_url, channel=REDIS_CHANNEL, redis_options={"retry": retry})
 
 
 def _filter_active_session_ids(session_ids: set[UUID]) -> set[UUID]:
