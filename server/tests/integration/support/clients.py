@@ -77,7 +77,12 @@ class SocketClient:
         self.notifications = []
         self.places = []
         self.connect_errors = []
-        self.client = socketio.Client(reconnection=False, handle_sigint=False)
+        self.client = socketio.Client(
+            reconnection=False,
+            handle_sigint=False,
+            # websocket-client validates UTF-8 byte by byte in Python, which slows many sockets.
+            websocket_extra_options={"skip_utf8_validation": True},
+        )
         self.client.on("notification", self.notifications.append)
         self.client.on("placeChanged", self.places.append)
         self.client.on("connect_error", self.connect_errors.append)
