@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 import {failRequests, stallRequests} from '../support/network';
 import {
   type Context,
@@ -8,6 +10,8 @@ import {
   waitForText,
 } from '../support/reviewScenarios';
 import {type Scenario, defineScreens} from '../support/screenshots';
+
+const TOAST_TIMEOUT_MS = 10_000;
 
 type User = 'visitor' | 'newMember' | 'sampleMember' | 'moderator';
 
@@ -95,6 +99,12 @@ defineScreens('account', {
     const {page, t} = context;
     await queueReview(context);
     await page.getByRole('button', {name: t('profile:title')}).tap();
+    // The toast repeats the row's label, and would be audited while it fades.
+    await expect(
+      page
+        .getByText(t('review:queue.queued'), {exact: true})
+        .filter({visible: true}),
+    ).toHaveCount(1, {timeout: TOAST_TIMEOUT_MS});
     await tapButton(page, t('profile:signOut.action'));
   },
   about: context =>

@@ -11,7 +11,15 @@ import {
   moderateReview,
   openMyReviews,
 } from '../support/reviewScenarios';
-import {defineScreens} from '../support/screenshots';
+import {type Scenario, defineScreens} from '../support/screenshots';
+
+const openDiscardSheet: Scenario = async context => {
+  const {page, t} = context;
+  await queueReview(context);
+  await openMyReviews(context);
+  await page.getByRole('button', {name: `${PLACE.name}, 4`}).tap();
+  await tapButton(page, t('review:discard.action'));
+};
 
 defineScreens('myReviews', {
   list: async context => {
@@ -57,12 +65,9 @@ defineScreens('myReviews', {
     await tapButton(page, t('myReviews:seeAllLabel'));
     await leaveSignIn(context);
   },
+  discard: openDiscardSheet,
   empty: async context => {
-    const {page, t} = context;
-    await queueReview(context);
-    await openMyReviews(context);
-    await page.getByRole('button', {name: `${PLACE.name}, 4`}).tap();
-    await tapButton(page, t('review:discard.action'));
-    await tapButton(page, t('review:discard.confirm'));
+    await openDiscardSheet(context);
+    await tapButton(context.page, context.t('review:discard.confirm'));
   },
 });
