@@ -112,6 +112,8 @@ def _select_new_rows(notification_type: NotificationType, place: Place | None) -
         )
         .outerjoin(NotificationPrefs, NotificationPrefs.user_id == User.id)
         .where(User.suspended_at.is_(None), PREFERENCE_COLUMNS[notification_type].is_not(False))
+        # In the order of the pending index, which makes its inserts cheaper.
+        .order_by(User.id)
     )
 
 
