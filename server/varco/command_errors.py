@@ -2,8 +2,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import click
+import psycopg2
 from psycopg2.errors import UndefinedTable
-from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.exc import InterfaceError, OperationalError, ProgrammingError
 
 
 @contextmanager
@@ -13,8 +14,9 @@ def report_command_errors(*error_classes: type[Exception]) -> Iterator[None]:
         yield
     except error_classes as error:
         raise click.ClickException(str(error)) from error
-    except OperationalError as error:
-        reason = str(error.orig).splitlines()[0]
+    # COPY uses psycopg2's cursor, whose errors SQLAlchemy does not wrap.
+    except (OperationalError, InterfaceError, psycopg2.OperationalError) as error:
+        reason = str(getattr(error, "orig", error)).splitlines()[0]
         raise click.ClickException(f"The database at DATABASE_URL failed: {reason}") from error
     except ProgrammingError as error:
         if not isinstance(error.orig, UndefinedTable):

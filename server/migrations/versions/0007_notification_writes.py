@@ -22,7 +22,6 @@ def upgrade() -> None:
         WHERE place.id = latest.place_id
     """)
     op.drop_constraint("pk_notification", "notification")
-    op.alter_column("notification", "id", server_default=None)
     op.drop_index("ix_notification_pending")
     _create_index("ix_notification_pending", ["user_id"], "pushed_at IS NULL")
     _create_index("ix_notification_pushed", ["user_id", "sent_at"], "pushed_at IS NOT NULL")
@@ -32,6 +31,5 @@ def downgrade() -> None:
     op.drop_index("ix_notification_pushed")
     op.drop_index("ix_notification_pending")
     _create_index("ix_notification_pending", ["sent_at"], "pushed_at IS NULL")
-    op.alter_column("notification", "id", server_default=sa.func.gen_random_uuid())
     op.create_primary_key("pk_notification", "notification", ["user_id", "sent_at", "id"])
     op.drop_column("place", "last_notified_date")

@@ -1,5 +1,6 @@
 import bz2
 import gzip
+import time
 
 import osmium
 import pytest
@@ -55,6 +56,19 @@ def test_prints_counts(extract, run_import):
         "Places: 1 (1 added, 0 updated, 0 deleted, 0 unlisted and kept for their reviews)",
         "Towns: 1, streets: 1, house numbers: 2, other named objects: 0",
     ]
+
+
+def test_connection_lost_during_a_copy_is_one_line(extract, run_import, monkeypatch):
+    extract.add_node(CAFE)
+    monkeypatch.setattr(
+        "varco.catalog.place_staging.CREATE_PARSED_PLACES_SQL",
+        "SET idle_in_transaction_session_timeout = 1",
+    )
+    monkeypatch.setattr("varco.catalog.place_staging.derive_place_id", lambda _: time.sleep(0.5))
+
+    result = run_import(extract.write())
+
+    assert "The database at DATABASE_URL failed" in result.stderr.splitlines()[-1]
 
 
 def test_prints_progress_to_standard_error(extract, run_import):

@@ -247,3 +247,14 @@ def test_duplicates_that_both_have_reviews_both_remain(extract):
     extract.run_import()
 
     assert list_values(CatalogPlace.is_listed) == [True, True]
+
+
+@pytest.mark.parametrize("middle_reference", ["n1", "n999"], ids=["repeated", "clipped"])
+def test_relation_whose_way_has_one_position_lies_at_that_position(extract, middle_reference):
+    node = extract.add_node()
+    way = extract.add_way(None, [node, middle_reference, middle_reference, node])
+    relation = extract.add_relation(MULTIPOLYGON, {way: "outer"})
+
+    extract.run_import()
+
+    assert (find_place(relation).lat, find_place(relation).lng) == convert_to_degrees(0, 0)

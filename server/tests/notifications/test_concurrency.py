@@ -7,6 +7,7 @@ from tests.database import commit_while_blocking
 from tests.factories import create_review
 from tests.notifications.conftest import ALL_PREFS_ON
 from varco.auth.models import AuthSession
+from varco.clock import get_current_time
 from varco.extensions import db
 from varco.notifications.creation import create_monthly_reminders, create_place_update_notifications
 from varco.notifications.models import Notification
@@ -39,7 +40,7 @@ def test_account_deletion_includes_a_simultaneous_notification(app, client, cloc
 
 def test_account_deletion_includes_a_simultaneous_place_update(app, client, member, headers, place):
     create_review(place, member)
-    create_place_update_notifications(lock_place(place.id), author_id=uuid4())
+    create_place_update_notifications(lock_place(place.id), uuid4(), get_current_time())
 
     commit_while_blocking(app, lambda: client.delete("/me", headers=headers))
 

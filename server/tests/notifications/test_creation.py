@@ -83,6 +83,13 @@ class TestPlaceUpdate:
 
         assert len(list_notifications()) == 1
 
+    def test_limit_holds_when_the_clock_steps_back_a_day(self, clock, place, list_notifications):
+        for day_count in (1, -1, 1):
+            clock.shift(timedelta(days=day_count))
+            create_review(place, score=4)
+
+        assert len(list_notifications()) == 1
+
     def test_each_notification_has_its_own_id(self, clock, place):
         create_reviews(place, [4, 4])
         clock.shift(timedelta(days=1))

@@ -159,7 +159,9 @@ class OsmReader:
         points = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
         if not points:
             return None
-        return (shapely.LineString(points) if len(points) > 1 else shapely.Point(points[0])).wkb
+        return (
+            shapely.LineString(points) if len(set(points)) > 1 else shapely.Point(points[0])
+        ).wkb
 
     def _read_area_relations(
         self, location_handler: osmium.NodeLocationsForWays

@@ -42,27 +42,27 @@ PREFERENCE_COLUMNS = {
 }
 
 
-def create_place_update_notifications(place: Place, author_id: UUID) -> None:
+def create_place_update_notifications(place: Place, author_id: UUID, posted_at: datetime) -> None:
     """Notify the other reviewers of `place`, which must be locked, at most once per UTC day."""
     notification_type = NotificationType.PLACE_UPDATE
-    today = get_current_time().date()
-    rows = _select_new_rows(notification_type, place).where(User.id != author_id)
-    if place.last_notified_date == today:
+    today = posted_at.date()
+    rows = _select_new_rows(notification_type, place, posted_at).where(User.id != author_id)
+    if place.last_notified_date is None or place.last_notified_date < today:
+        place.last_notified_date = today
+        rows = rows.where(_is_reviewer(place))
+    else:
         # The day's first post has already notified every reviewer from earlier days.
         day_start = datetime.combine(today, time.min, UTC)
         rows = rows.where(
             _is_reviewer(place, Review.created_at >= day_start),
-            ~_is_notified_since(day_start, notification_type, place.id),
+            _is_not_notified_since(day_start, notification_type, place.id),
         )
-    else:
-        rows = rows.where(_is_reviewer(place))
-    place.last_notified_date = today
     _insert_notifications(rows)
 
 
 def create_badge_notifications(place: Place) -> None:
     """Notify every reviewer of `place`, which must be locked, that it gained the badge."""
-    rows = _select_new_rows(NotificationType.BADGE_AWARDED, place)
+    rows = _select_new_rows(NotificationType.BADGE_AWARDED, place, get_current_time())
     _insert_notifications(rows.where(_is_reviewer(place)))
 
 
@@ -70,10 +70,11 @@ def create_monthly_reminders() -> None:
     """Remind each member who joined before this month, once per month."""
     # A concurrent run waits here, and then sees this run's rows.
     db.session.execute(select(func.pg_advisory_xact_lock(REMINDER_LOCK_KEY)))
-    month_start = datetime.combine(get_current_time().date().replace(day=1), time.min, UTC)
-    rows = _select_new_rows(NotificationType.REMINDER, None).where(
+    current_time = get_current_time()
+    month_start = datetime.combine(current_time.date().replace(day=1), time.min, UTC)
+    rows = _select_new_rows(NotificationType.REMINDER, None, current_time).where(
         User.created_at < month_start,
-        ~_is_notified_since(month_start, NotificationType.REMINDER, None),
+        _is_not_notified_since(month_start, NotificationType.REMINDER, None),
     )
     _insert_notifications(rows.with_for_update(of=User, read=True, key_share=True))
 
@@ -86,18 +87,23 @@ def _is_reviewer(place: Place, *review_conditions: ColumnElement[bool]) -> Colum
     )
 
 
-def _is_notified_since(
+def _is_not_notified_since(
     start_time: datetime, notification_type: NotificationType, place_id: UUID | None
 ) -> ColumnElement[bool]:
-    return exists().where(
-        Notification.is_addressed_to(User.id),
+    is_notified = exists().where(
+        Notification.user_id == User.id,
         Notification.sent_at >= start_time,
         Notification.type == notification_type,
         Notification.place_id == place_id,
     )
+    # One subquery per partial index.
+    is_pending = Notification.pushed_at.is_(None)
+    return ~is_notified.where(is_pending) & ~is_notified.where(~is_pending)
 
 
-def _select_new_rows(notification_type: NotificationType, place: Place | None) -> RowSelect:
+def _select_new_rows(
+    notification_type: NotificationType, place: Place | None, sent_at: datetime
+) -> RowSelect:
     """Select a notification for each active member whose preference for its type is on."""
     place_id, place_name = (place.id, place.name) if place else (None, None)
     bodies = {locale: format_body(notification_type, locale, place_name) for locale in Locale}
@@ -108,7 +114,7 @@ def _select_new_rows(notification_type: NotificationType, place: Place | None) -
             literal(notification_type.value).label("type"),
             literal(place_id, Uuid).label("place_id"),
             case(*((User.locale == locale, body) for locale, body in bodies.items())).label("body"),
-            literal(get_current_time()).label("sent_at"),
+            literal(sent_at).label("sent_at"),
         )
         .outerjoin(NotificationPrefs, NotificationPrefs.user_id == User.id)
         .where(User.suspended_at.is_(None), PREFERENCE_COLUMNS[notification_type].is_not(False))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, SQLColumnExpression, select, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, func, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from varco.auth.models import AuthSession
@@ -66,7 +66,7 @@ class Notification(Base):
     )
     __mapper_args__ = {"primary_key": ["id"]}  # noqa: RUF012
 
-    id: Mapped[UUID] = mapped_column(default=uuid4)
+    id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     user_id: Mapped[UUID]
     type: Mapped[NotificationType]
     place_id: Mapped[UUID | None] = mapped_column()
@@ -82,6 +82,7 @@ class Notification(Base):
     )
 
     @classmethod
-    def is_addressed_to(cls, user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-        # The second condition is always true. It lets PostgreSQL use the two partial indexes.
+    def is_addressed_to(cls, user_id: UUID) -> ColumnElement[bool]:
+        # The second condition is always true. It lets PostgreSQL use the two partial indexes,
+        # though only for a constant `user_id`: a join needs one subquery per index.
         return (cls.user_id == user_id) & (cls.pushed_at.is_(None) | cls.pushed_at.is_not(None))

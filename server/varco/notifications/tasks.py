@@ -58,7 +58,8 @@ def _push_pending_notifications() -> None:
     statement = (
         select(Notification)
         .where(Notification.pushed_at.is_(None))
-        .order_by(Notification.user_id, Notification.sent_at)
+        # The order of the pending index. Any other would sort every pending row for each batch.
+        .order_by(Notification.user_id)
         .limit(PUSH_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )

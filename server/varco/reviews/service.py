@@ -71,7 +71,7 @@ def create_review(
     db.session.add(review)
     add_review(place, review)
     publish_place_change(place)
-    create_place_update_notifications(place, author.id)
+    create_place_update_notifications(place, author.id, current_time)
     commit_transaction()
     return ReviewResult(review, _build_card(place, review))
 
