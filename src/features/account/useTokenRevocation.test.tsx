@@ -195,6 +195,21 @@ describe('with a queued review', () => {
     expect(server.reviews).toEqual([]);
   });
 
+  it('deletes a review whose request was in flight', async () => {
+    const server = startReviewServer();
+    const releaseRequest = server.holdNext('create');
+    const {store} = await renderSession({member: FIRST});
+    await submitReview(store, draft);
+    await pressButton('Sign out');
+    await advanceTime();
+
+    releaseRequest();
+    await advanceTime();
+
+    expect(mockServer.history.post).toHaveLength(1);
+    expect(server.reviews).toEqual([]);
+  });
+
   it('keeps the review of a queued edit', async () => {
     const server = startReviewServer([
       buildReview({id: draft.reviewId, userId: FIRST.id}),

@@ -12,7 +12,7 @@ import {
   signedOutSessionsAtom,
 } from '@/atoms/signedOutSessions';
 import {deleteDiscardedReview} from '@/features/reviewQueue/deleteDiscardedReview';
-import {removeRevisionAtom} from '@/features/reviewQueue/queue';
+import {activeSendAtom, removeRevisionAtom} from '@/features/reviewQueue/queue';
 import {allEntriesAtom} from '@/features/reviewQueue/storage';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -27,14 +27,16 @@ const revokeSessionAtom = atom(
     // Once the member signs in again, the review queue sends their deletions.
     const findDiscardedEntry = () =>
       get(allEntriesAtom).find(
-        ({isDiscarded, memberId}) =>
-          isDiscarded &&
+        ({discardedAt, memberId}) =>
+          discardedAt !== null &&
           memberId === session.memberId &&
           memberId !== get(memberIdAtom),
       );
     try {
       let entry = findDiscardedEntry();
       while (entry) {
+        // A deletion must not overtake the request that creates its review.
+        await get(activeSendAtom)?.result;
         await deleteDiscardedReview(entry, api);
         set(removeRevisionAtom, entry.revisionId);
         entry = findDiscardedEntry();

@@ -138,6 +138,17 @@ describe('a new review whose response was lost', () => {
     ).toEqual([`Bearer token-${buildUser().id}`]);
   });
 
+  it('stays when the member has since edited it on another phone', async () => {
+    const {server, store} = await discardOffline();
+    await advanceTime(HOUR_MS);
+    server.reviews[0].updatedAt = new Date().toISOString();
+
+    await setOnline(true);
+    await advanceTime();
+
+    expectPostedOnce(server, store);
+  });
+
   it('is replaced by a review written before the deletion is sent', async () => {
     const {server, store} = await discardOffline();
     await submitReview(store, buildDraft({score: 2}, {reviewId: 'new-id'}));
@@ -199,6 +210,21 @@ describe('a review that existed before the entry', () => {
     await discardReview(store);
 
     expectPostedOnce(server, store);
+  });
+
+  it('stays when the edit was submitted while the review was in flight', async () => {
+    const server = startReviewServer();
+    const releaseRequest = server.holdNext('create');
+    const {store} = await renderQueue();
+    await submitReview(store);
+    await submitReview(store, buildDraft({score: 2}));
+    server.failNext('update', [503]);
+    releaseRequest();
+    await advanceTime();
+
+    await discardReview(store);
+
+    expectPostedOnce(server, store, {score: 5});
   });
 
   it('stays when the edit was drafted before the review was posted', async () => {

@@ -22,8 +22,11 @@ export const memberEntriesAtom = atom(get => {
 
 /** The entries that the signed-in member sees. */
 export const queuedReviewsAtom = atom(get =>
-  get(memberEntriesAtom).filter(entry => !entry.isDiscarded),
+  get(memberEntriesAtom).filter(entry => entry.discardedAt === null),
 );
+
+/** Settles when the entry that is being sent has its result. */
+export const activeSendAtom = atom<{result: Promise<void>} | null>(null);
 
 /** The upload in flight. `fraction` is between 0 and 1. */
 export const uploadProgressAtom = atom<{
@@ -50,7 +53,7 @@ export const enqueueReviewAtom = atom(null, (get, set, draft: ReviewDraft) => {
       isPosted,
       revisionId: generateUuid(),
       isContentSaved: false,
-      isDiscarded: false,
+      discardedAt: null,
       state: {type: 'pending'},
     }),
   );
@@ -64,6 +67,22 @@ export const updateRevisionAtom = atom(
     set(allEntriesAtom, entries =>
       entries.map(entry =>
         entry.revisionId === revisionId ? {...entry, ...changes} : entry,
+      ),
+    );
+  },
+);
+
+/** Turns the entry of the posted review into an edit, even one submitted since the request began. */
+export const markEntryPostedAtom = atom(
+  null,
+  (_, set, posted: QueuedReview) => {
+    const isPostedEntry = (entry: QueuedReview) =>
+      hasSameKey(entry, posted) &&
+      entry.reviewId === posted.reviewId &&
+      entry.discardedAt === null;
+    set(allEntriesAtom, entries =>
+      entries.map(entry =>
+        isPostedEntry(entry) ? {...entry, isPosted: true} : entry,
       ),
     );
   },
@@ -109,7 +128,7 @@ export const discardEntryAtom = atom(null, (_, set, entry: QueuedReview) => {
   } else {
     set(updateRevisionAtom, entry.revisionId, {
       revisionId: generateUuid(),
-      isDiscarded: true,
+      discardedAt: Date.now(),
       values: createEmptyValues(),
       state: {type: 'pending'},
     });

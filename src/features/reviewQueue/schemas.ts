@@ -60,8 +60,8 @@ export const queuedReviewSchema = v.object({
   revisionId: v.string(),
   /** True once the server has this revision's content, and only photos remain. */
   isContentSaved: v.boolean(),
-  /** True when the member has discarded a new review, and only deleting the server's copy remains. */
-  isDiscarded: v.boolean(),
+  /** When the member discarded a new review, in epoch ms. Only deleting the server's copy remains. */
+  discardedAt: v.nullable(v.number()),
   state: queueStateSchema,
 });
 

@@ -6,6 +6,7 @@ import {type AppStore, adaptersAtom} from '@/atoms/adapters';
 import {deleteDiscardedReview} from './deleteDiscardedReview';
 import {markDraftPostedAtom} from './drafts';
 import {
+  markEntryPostedAtom,
   memberEntriesAtom,
   removeRevisionAtom,
   updateRevisionAtom,
@@ -39,7 +40,10 @@ export async function sendQueuedReview(
     return;
   }
   try {
-    await (entry.isDiscarded ? sendDeletion : sendReview)(entry, context);
+    await (entry.discardedAt === null ? sendReview : sendDeletion)(
+      entry,
+      context,
+    );
   } catch (error) {
     const failure = parseRequestFailure(error);
     store.set(updateRevisionAtom, entry.revisionId, {
@@ -68,10 +72,8 @@ async function sendReview(
   const {api, store, onPlaceChange} = context;
   const {revisionId} = entry;
   const result = await saveContent(entry, api);
-  store.set(updateRevisionAtom, revisionId, {
-    isPosted: true,
-    isContentSaved: true,
-  });
+  store.set(updateRevisionAtom, revisionId, {isContentSaved: true});
+  store.set(markEntryPostedAtom, entry);
   store.set(markDraftPostedAtom, entry.reviewId);
   await onPlaceChange(result.place);
   const refusals = await syncPhotos(entry, result, context);

@@ -30,7 +30,7 @@ const storedEntriesAtom = createPersistedAtom<QueuedReview[]>({
     1: entries =>
       v
         .parse(createListSchema(v.looseObject({})), entries)
-        .map(entry => ({...entry, isDiscarded: false})),
+        .map(entry => ({...entry, discardedAt: null})),
   },
 });
 

@@ -199,7 +199,7 @@ describe('accounts', () => {
 
     await act(() => store.set(discardMemberReviewsAtom));
 
-    expect(store.get(allEntriesAtom)).toMatchObject([{isDiscarded: false}]);
+    expect(store.get(allEntriesAtom)).toMatchObject([{discardedAt: null}]);
   });
 
   it('keeps an entry when another account is deleted', async () => {

@@ -1,5 +1,5 @@
-import {useAtomValue, useStore} from 'jotai';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useAtom, useAtomValue, useStore} from 'jotai';
+import {useEffect, useEffectEvent} from 'react';
 
 import {useApi} from '@/api/ApiProvider';
 import {useApplyReviewChange} from '@/api/reviews';
@@ -7,7 +7,7 @@ import {memberIdAtom} from '@/atoms/session';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
-import {memberEntriesAtom, resetBackoffAtom} from './queue';
+import {activeSendAtom, memberEntriesAtom, resetBackoffAtom} from './queue';
 import {findNextEntry, getDueTime} from './queueRules';
 import type {QueuedReview} from './schemas';
 import {sendQueuedReview} from './sendQueuedReview';
@@ -21,7 +21,8 @@ export function useReviewQueueSync(): void {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const entries = useAtomValue(memberEntriesAtom);
-  const [isSending, setIsSending] = useState(false);
+  const [activeSend, setActiveSend] = useAtom(activeSendAtom);
+  const isSending = activeSend !== null;
 
   // Runs on launch, foreground, reconnect and sign-in.
   useEffect(() => {
@@ -33,9 +34,10 @@ export function useReviewQueueSync(): void {
   const sendEntry = useEffectEvent(async (entry: QueuedReview) => {
     // `api` and `memberId` come from one render, so the token is this member's.
     if (entry.memberId === memberId) {
-      setIsSending(true);
-      await sendQueuedReview(entry, {api, store, onPlaceChange});
-      setIsSending(false);
+      const result = sendQueuedReview(entry, {api, store, onPlaceChange});
+      setActiveSend({result});
+      await result;
+      setActiveSend(null);
     }
   });
 
