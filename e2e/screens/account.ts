@@ -5,6 +5,7 @@ import {
   type Context,
   LONG_NAME,
   leaveSignIn,
+  queueEdit,
   queueReview,
   tapButton,
   waitForText,
@@ -62,6 +63,17 @@ async function submitDeletion(context: Context) {
   await tapButton(page, t('profile:deleteAccount.confirm'));
 }
 
+async function openSignOutWarning({page, t}: Context) {
+  await page.getByRole('button', {name: t('profile:title')}).tap();
+  // The toast repeats the row's label, and would be audited while it fades.
+  await expect(
+    page
+      .getByText(t('review:queue.queued'), {exact: true})
+      .filter({visible: true}),
+  ).toHaveCount(1, {timeout: TOAST_TIMEOUT_MS});
+  await tapButton(page, t('profile:signOut.action'));
+}
+
 /** Returns the loading, error and signed-out scenarios of the screen that requests `url`. */
 function defineRequestStates(
   name: string,
@@ -96,16 +108,12 @@ defineScreens('account', {
   'sign-out': context =>
     openProfile(context, 'newMember', context.t('profile:signOut.action')),
   'sign-out-queued': async context => {
-    const {page, t} = context;
     await queueReview(context);
-    await page.getByRole('button', {name: t('profile:title')}).tap();
-    // The toast repeats the row's label, and would be audited while it fades.
-    await expect(
-      page
-        .getByText(t('review:queue.queued'), {exact: true})
-        .filter({visible: true}),
-    ).toHaveCount(1, {timeout: TOAST_TIMEOUT_MS});
-    await tapButton(page, t('profile:signOut.action'));
+    await openSignOutWarning(context);
+  },
+  'sign-out-queued-edit': async context => {
+    await queueEdit(context);
+    await openSignOutWarning(context);
   },
   about: context =>
     openProfile(context, 'visitor', context.t('profile:about.title')),

@@ -7,6 +7,7 @@ import {
   waitForText,
   leaveSignIn,
   openProfile,
+  queueEdit,
   queueReview,
   moderateReview,
   openMyReviews,
@@ -66,6 +67,13 @@ defineScreens('myReviews', {
     await leaveSignIn(context);
   },
   discard: openDiscardSheet,
+  discardEdit: async context => {
+    const {page, t} = context;
+    await queueEdit(context);
+    await openMyReviews(context);
+    await page.getByRole('button', {name: `${PLACE.name}, 2`}).tap();
+    await tapButton(page, t('review:discard.editAction'));
+  },
   empty: async context => {
     await openDiscardSheet(context);
     await tapButton(context.page, context.t('review:discard.confirm'));

@@ -53,6 +53,17 @@ export async function queueReview(context: Context) {
   return member;
 }
 
+export async function queueEdit(context: Context) {
+  const {page, backend, t} = context;
+  const {place, member} = await openCard(context);
+  await backend.createReview(place, REVIEW_CONTENT, member);
+  await openForm(context);
+  await getScoreOption(page, 2).tap();
+  await failRequests(page, '**/reviews/*');
+  await tapButton(page, t('review:saveChanges'));
+  await page.getByText(t('review:score.title')).waitFor({state: 'hidden'});
+}
+
 /** Goes back from the Sign-in that a 401 has opened. */
 export async function leaveSignIn({page, t}: Context) {
   await waitForText(page, t('signIn:email.title.expired'));
